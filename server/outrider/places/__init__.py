@@ -1,0 +1,1 @@
+"""Place search, reverse geocoding and the covered area."""

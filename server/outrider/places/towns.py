@@ -1,0 +1,87 @@
+"""The bundled GeoNames towns of the covered countries."""
+
+import csv
+import gzip
+from collections.abc import Sequence
+from functools import cache
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+
+from outrider.data import DATA_DIRECTORY
+
+COUNTRY_NAMES = {
+    "AD": "Andorra",
+    "AT": "Austria",
+    "BE": "Belgium",
+    "CH": "Switzerland",
+    "DE": "Germany",
+    "ES": "Spain",
+    "FR": "France",
+    "GF": "French Guiana",
+    "GP": "Guadeloupe",
+    "IT": "Italy",
+    "LU": "Luxembourg",
+    "MC": "Monaco",
+    "MQ": "Martinique",
+    "NL": "Netherlands",
+    "PT": "Portugal",
+    "RE": "Réunion",
+    "YT": "Mayotte",
+}
+
+
+class Town(NamedTuple):
+    name: str
+    lat: float
+    lon: float
+    region: str
+    country: str
+    population: int
+    alternate_names: str = ""  # Separated by "|".
+
+
+class TownIndex:
+    """Nearest-neighbour look-up on the sphere, over a non-empty list of towns."""
+
+    def __init__(self, towns: Sequence[Town]) -> None:
+        self._towns = towns
+        self._vectors = _to_unit_vectors([town.lat for town in towns], [town.lon for town in towns])
+
+    def find_nearest(self, lat: float, lon: float) -> Town:
+        return self._towns[int(np.argmax(_to_unit_vectors(lat, lon) @ self._vectors))]
+
+
+def find_nearest_town(lat: float, lon: float) -> Town:
+    """Return the nearest bundled town, at any distance."""
+    return _get_town_index().find_nearest(lat, lon)
+
+
+@cache
+def load_towns() -> list[Town]:
+    with gzip.open(DATA_DIRECTORY / "towns.csv.gz", "rt", encoding="utf-8", newline="") as file:
+        rows = csv.reader(file)
+        next(rows)
+        return [
+            Town(
+                name,
+                float(lat),
+                float(lon),
+                region or COUNTRY_NAMES[code],
+                COUNTRY_NAMES[code],
+                int(population),
+                alternate_names,
+            )
+            for _, name, lat, lon, code, region, population, alternate_names in rows
+        ]
+
+
+@cache
+def _get_town_index() -> TownIndex:
+    return TownIndex(load_towns())
+
+
+def _to_unit_vectors(lat: ArrayLike, lon: ArrayLike) -> NDArray[np.float64]:
+    phi, theta = np.radians(lat), np.radians(lon)
+    return np.array([np.cos(phi) * np.cos(theta), np.cos(phi) * np.sin(theta), np.sin(phi)])
