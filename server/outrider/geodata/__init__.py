@@ -1,0 +1,1 @@
+"""Region directories: building them from OpenStreetMap extracts, and loading them."""

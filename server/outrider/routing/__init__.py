@@ -1,0 +1,1 @@
+"""The three route modes, steps, bends, the lookahead path and map matching."""
