@@ -1,0 +1,21 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/lib/theme";
+
+import { Text } from "./Text";
+
+export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="kicker" color="textMuted">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+});
