@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { getTileUrlTemplate } from "@/lib/map/tiles";
+import type { MapLine, MapMarker, MapProps } from "@/lib/map/types";
+import { useServices } from "@/lib/services-context";
+import { mapColors, spacing } from "@/lib/theme";
+
+import { MapCredit } from "./MapCredit";
+import { useMapStyle } from "./use-map-style";
+
+/** Keeps the markers at the ends of a fitted line inside the frame. */
+const MAP_MARGIN = spacing.xxxl;
+const NO_LINES: MapLine[] = [];
+
+export interface BaseMapProps extends Pick<MapProps, "camera" | "onLongPress" | "onGesture"> {
+  lines?: MapLine[];
+  markers?: MapMarker[];
+  /** The heights that other views cover. The camera and the credit stay clear of them. */
+  topInset?: number;
+  bottomInset?: number;
+  isInteractive?: boolean;
+}
+
+/** The injected map with the server's tiles and their credit. It fills its parent. */
+export function BaseMap({
+  lines = NO_LINES,
+  markers = [],
+  topInset = 0,
+  bottomInset = 0,
+  isInteractive = true,
+  ...mapProps
+}: BaseMapProps): ReactElement {
+  const { adapters, apiUrl } = useServices();
+  const mapStyle = useMapStyle();
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: mapColors[mapStyle].land }]}>
+      <adapters.Map
+        {...mapProps}
+        tileUrlTemplate={getTileUrlTemplate(apiUrl, mapStyle)}
+        padding={{
+          top: topInset + MAP_MARGIN,
+          right: MAP_MARGIN,
+          bottom: bottomInset + MAP_MARGIN,
+          left: MAP_MARGIN,
+        }}
+        lines={lines}
+        markers={markers}
+        isInteractive={isInteractive}
+      />
+      <MapCredit bottomInset={bottomInset} />
+    </View>
+  );
+}
