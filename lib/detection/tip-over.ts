@@ -1,0 +1,99 @@
+import { getMedian } from "@/lib/math";
+
+import { isRidingSpeed } from "./fix-history";
+import { type Frame, FRAME_MS } from "./frame";
+import {
+  getCredibleSpeeds,
+  isTiltedAtRest,
+  type RestWindow,
+  type SensorHistory,
+} from "./rest-window";
+import { findStopAfter } from "./stop";
+import {
+  EMERGENCY_BRAKING_MPS2,
+  FIX_INTERVAL_MS,
+  GROUND_CONTACT_G,
+  MAX_SLIDE_MS,
+  MAX_TILTED_REST_DELAY_MS,
+  MAX_TIP_OVER_GAP_MS,
+  RIDING_SPEED_MPS,
+  TILTED_DEG,
+  TIP_OVER_DEG,
+  TIP_OVER_PERSISTENCE_MS,
+  UPRIGHT_REFERENCE_MS,
+} from "./thresholds";
+import type { TimeSeries } from "./time-series";
+import { getAngleDeg, getMeanVector, type Vector } from "./vector";
+
+/** A second in which gravity turned past TIP_OVER_DEG from its direction of the previous 20 s. */
+export interface Rotation {
+  timeMs: number;
+  upright: Vector;
+}
+
+/** Call it once `frame` is complete. */
+export function findRotation(frames: TimeSeries<Frame>, frame: Frame): Rotation | null {
+  const { timeMs } = frame;
+  const earlierFrames = frames.getRange(timeMs - UPRIGHT_REFERENCE_MS, timeMs - FRAME_MS);
+  const previousFrame = earlierFrames.at(-1);
+  if (!previousFrame || timeMs - previousFrame.timeMs > MAX_TIP_OVER_GAP_MS + FRAME_MS) return null;
+
+  const upright = getMeanVector(earlierFrames.map(({ mean }) => mean));
+  const hasCrossedThreshold =
+    getAngleDeg(frame.mean, upright) > TIP_OVER_DEG &&
+    getAngleDeg(previousFrame.mean, upright) <= TIP_OVER_DEG;
+  return hasCrossedThreshold ? { timeMs, upright } : null;
+}
+
+/** The time of a rotation at riding speed that `window` confirms by staying tilted. */
+export function findTipOverTime(
+  history: SensorHistory,
+  rotations: TimeSeries<Rotation>,
+  window: RestWindow,
+): number | null {
+  const tipOver = rotations
+    .getRange(window.startMs - MAX_TILTED_REST_DELAY_MS, window.startMs)
+    .find(
+      (rotation) =>
+        isTiltedAtRest(window, rotation.upright) &&
+        isPersistent(history, rotation) &&
+        isAtRidingSpeed(history, rotation) &&
+        !hasRideContinued(history, rotation, window),
+    );
+  return tipOver?.timeMs ?? null;
+}
+
+function isPersistent({ frames }: SensorHistory, { timeMs, upright }: Rotation): boolean {
+  const slideFrames = frames.getRange(
+    timeMs - FRAME_MS,
+    timeMs - FRAME_MS + TIP_OVER_PERSISTENCE_MS,
+  );
+  return getMedian(slideFrames.map(({ mean }) => getAngleDeg(mean, upright))) > TILTED_DEG;
+}
+
+/**
+ * The receiver's speed lags, so a pocket that turns as the foot goes down can still show riding
+ * speed before the rotation. A fall also slides on, hits the ground or stops faster than brakes can.
+ */
+function isAtRidingSpeed({ frames, track }: SensorHistory, { timeMs }: Rotation): boolean {
+  if (track.getSpeedBeforeMps(timeMs - FRAME_MS) <= RIDING_SPEED_MPS) return false;
+
+  const isSliding = track.getHeldSpeedMps(timeMs + FIX_INTERVAL_MS) > RIDING_SPEED_MPS;
+  const hasHitGround = frames
+    .getRange(timeMs - 2 * FRAME_MS, timeMs + FRAME_MS)
+    .some(({ peakG }) => peakG > GROUND_CONTACT_G);
+  const decelerationMps2 = findStopAfter(track, timeMs)?.decelerationMps2 ?? 0;
+  return isSliding || hasHitGround || decelerationMps2 > EMERGENCY_BRAKING_MPS2;
+}
+
+/** Whether riding speed outlasted any slide: then the phone only shifted in its pocket or mount. */
+function hasRideContinued(
+  { track }: SensorHistory,
+  rotation: Rotation,
+  window: RestWindow,
+): boolean {
+  const speeds = track.speeds.getRange(rotation.timeMs + MAX_SLIDE_MS, window.endMs);
+  const isRiding = getCredibleSpeeds(speeds, window.isQuiet).map(isRidingSpeed);
+  // One or two readings in a row can be noise.
+  return isRiding.some((_, index) => isRiding[index] && isRiding[index + 1] && isRiding[index + 2]);
+}
