@@ -41,6 +41,9 @@ class Town(NamedTuple):
     population: int
     alternate_names: str = ""  # Separated by "|".
 
+    def get_names(self) -> list[str]:
+        return [self.name, *filter(None, self.alternate_names.split("|"))]
+
 
 class TownIndex:
     """Nearest-neighbour look-up on the sphere, over a non-empty list of towns."""

@@ -1,0 +1,96 @@
+"""Chooses the labels of each zoom, so that none overlap."""
+
+from collections.abc import Iterator
+
+import numpy as np
+import shapely
+from numpy.typing import NDArray
+
+from outrider.places.world import Geometries
+from outrider.tiles.labels import TEXT_STYLES, Label, LabelKind, get_advances_em
+from outrider.tiles.projection import MAX_ZOOM, get_units_per_point
+
+# Distances between the centre lines of two labels.
+POINT_CLEARANCE_PT = 30
+ROAD_CLEARANCE_PT = 18
+# The distance between the centres of two labels of the same road.
+REPEAT_DISTANCE_PT = 280
+
+
+def place_labels(points: list[Label], roads_by_zoom: dict[int, list[Label]]) -> Iterator[Label]:
+    """Yield the labels that fit. Both inputs list the most important candidate first.
+
+    A point label appears at the first zoom that has room for it, and stays at higher zooms.
+    """
+    horizontal = _HorizontalLabels(points)
+    min_zooms = np.array([label.min_zoom for label in points])
+    max_zooms = np.array([label.max_zoom for label in points])
+    is_placed = np.zeros(len(points), dtype=bool)
+    for zoom in range(MAX_ZOOM + 1):
+        is_visible = (min_zooms <= zoom) & (zoom <= max_zooms)
+        pending = np.flatnonzero(is_visible & ~is_placed)
+        roads = roads_by_zoom.get(zoom, [])
+        if len(pending) == 0 and not roads:
+            continue
+        lines = horizontal.get_centre_lines(zoom)
+        clearance = POINT_CLEARANCE_PT * get_units_per_point(zoom)
+        placed = pending[_select_clear(lines[pending], lines[is_visible & is_placed], clearance)]
+        is_placed[placed] = True
+        yield from (points[index]._replace(min_zoom=zoom) for index in placed)
+        if roads:
+            yield from _place_road_labels(roads, lines[is_visible & is_placed], zoom)
+
+
+class _HorizontalLabels:
+    def __init__(self, labels: list[Label]) -> None:
+        self._centres = np.array([label.path[0] for label in labels]).reshape(-1, 2)
+        self._widths_em = np.array([sum(get_advances_em(item.kind, item.text)) for item in labels])
+        self._kinds = np.array([label.kind for label in labels], dtype=str)
+
+    def get_centre_lines(self, zoom: int) -> Geometries:
+        half_widths = np.zeros_like(self._centres)
+        for kind, style in TEXT_STYLES.items():
+            is_kind = self._kinds == kind
+            size = style.get_size_pt(zoom) * get_units_per_point(zoom)
+            half_widths[is_kind, 0] = self._widths_em[is_kind] * size / 2
+        ends = np.stack([self._centres - half_widths, self._centres + half_widths], axis=1)
+        return np.asarray(shapely.linestrings(ends))
+
+
+def _place_road_labels(labels: list[Label], obstacles: Geometries, zoom: int) -> list[Label]:
+    """Place the candidates of one zoom, which are either all names or all numbers."""
+    paths = np.array([label.path for label in labels])
+    if labels[0].kind is LabelKind.ROAD:
+        lines, clearance_pt = np.asarray(shapely.linestrings(paths)), ROAD_CLEARANCE_PT
+    else:
+        lines, clearance_pt = _HorizontalLabels(labels).get_centre_lines(zoom), POINT_CLEARANCE_PT
+
+    units_per_point = get_units_per_point(zoom)
+    centres = shapely.points(paths[:, paths.shape[1] // 2])
+    pairs = shapely.STRtree(centres).query(centres, "dwithin", REPEAT_DISTANCE_PT * units_per_point)
+    _, text_ids = np.unique([label.text for label in labels], return_inverse=True)
+    repeats = pairs[:, text_ids[pairs[0]] == text_ids[pairs[1]]]
+    is_selected = _select_clear(lines, obstacles, clearance_pt * units_per_point, repeats)
+    return [labels[index] for index in np.flatnonzero(is_selected)]
+
+
+def _select_clear(
+    lines: Geometries,
+    obstacles: Geometries,
+    clearance: float,
+    extra_conflicts: NDArray[np.int64] | None = None,
+) -> NDArray[np.bool_]:
+    """Select each line that is clear of the obstacles and of every earlier selected line."""
+    tree = shapely.STRtree(lines)
+    is_clear = np.ones(len(lines), dtype=bool)
+    is_clear[tree.query(obstacles, "dwithin", clearance)[1]] = False
+    conflicts = tree.query(lines, "dwithin", clearance)
+    if extra_conflicts is not None:
+        conflicts = np.hstack([conflicts, extra_conflicts])
+    conflicts = conflicts[:, conflicts[0] < conflicts[1]]
+
+    is_selected = is_clear.tolist()
+    for earlier, later in conflicts[:, np.argsort(conflicts[0])].T.tolist():
+        if is_selected[earlier]:
+            is_selected[later] = False
+    return np.array(is_selected, dtype=bool)
