@@ -14,11 +14,12 @@ export type ProtectionProblem =
   | "samples_stalled"
   | "samples_slow"
   | "no_gps"
+  | "session_expired"
   | "outside_coverage"
   | "no_data_link";
 
 export interface ProtectionStatus {
-  /** True until the permissions and a first fix are known. */
+  /** No problem is known yet, but the permissions, a first fix or the sample rate are missing. */
   isChecking: boolean;
   /** Most serious first. Empty, and not checking, means protected. */
   problems: ProtectionProblem[];
@@ -81,8 +82,13 @@ export interface PhoneIncident {
   calls: CallAttempt[];
   /** Emergency texts. `pending` is retried until it is sent. */
   contactTexts: { contact: Contact; status: "pending" | "sent" }[];
-  /** The rider cancelled, but the server has not yet acknowledged it. */
+  /** This phone cannot text by itself: someone must press Send in the composer. */
+  needsComposer: boolean;
+  /** The rider cancelled or rode away, but the server has not yet acknowledged it. */
   isCancelPending: boolean;
+  /** The rider said that they are OK. After `rescue_sent` this changes no status. */
+  hasRiderCancelled: boolean;
+  isCancellationTextSent: boolean;
 }
 
 export interface TripSummary {
@@ -103,6 +109,8 @@ export interface TripState {
   /** False until stored state has been read. */
   isRestored: boolean;
   isOnline: boolean;
+  /** The outbox holds messages, which signing out would discard. */
+  hasUnsentData: boolean;
   permissions: Record<PermissionKind, PermissionStatus> | null;
   protection: ProtectionStatus;
   position: RiderPosition | null;
@@ -117,8 +125,6 @@ export interface TripState {
 /** Runs a ride outside React. A refused action rejects with an error for `getErrorMessage`. */
 export interface TripController {
   store: StoreApi<TripState>;
-  /** Resumes a stored ride, its incident and the outbox. */
-  restore(): Promise<void>;
   /** Keeps `position` current outside a ride, until the returned function is called. */
   watchPosition(): Unsubscribe;
   requestPermission(kind: PermissionKind): Promise<PermissionStatus>;

@@ -1,0 +1,58 @@
+import type { SuspectedCrash } from "@/lib/detection/types";
+
+import type { TripContext } from "../context";
+import { createPhoneIncident, hasUnresolvedIncident } from "./incident-state";
+import { createStoredIncident } from "./incident-storage";
+import { runIncident, type RunningIncident } from "./running-incident";
+
+/** Owns the phone's one current incident. */
+export interface IncidentManager {
+  restore(): Promise<void>;
+  getCurrent(): RunningIncident | null;
+  /** Starts a countdown, unless an incident is already unresolved. */
+  reportCrash(tripId: string, crash: SuspectedCrash): void;
+  /** Stops the incident and keeps it in storage. */
+  stop(): void;
+  /** Stops the incident and removes it. Its queued messages are still sent. */
+  clear(): void;
+}
+
+export function createIncidentManager(context: TripContext): IncidentManager {
+  const { adapters, clock, outbox, store } = context;
+  const storedIncident = createStoredIncident(adapters.storage);
+  let current: RunningIncident | null = null;
+
+  function stop(): void {
+    current?.stop();
+    current = null;
+  }
+
+  return {
+    stop,
+    getCurrent: () => current,
+    async restore() {
+      const incident = await storedIncident.read();
+      if (incident) current = runIncident(context, incident);
+    },
+    reportCrash(tripId, crash) {
+      if (hasUnresolvedIncident(store.getState())) return;
+      stop();
+      const incident = createPhoneIncident(adapters.random.createUuid(), crash, clock.now());
+      const { id: incidentId, position, detectedAtMs } = incident;
+      outbox.addIncidentMessage({
+        kind: "incident_create",
+        incidentId,
+        tripId,
+        position,
+        peakG: crash.peakG,
+        detectedAtMs,
+      });
+      current = runIncident(context, incident);
+    },
+    clear() {
+      stop();
+      void storedIncident.remove();
+      store.setState({ incident: null });
+    },
+  };
+}
