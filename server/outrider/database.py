@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
+from pydantic import BaseModel
 from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.orm import DeclarativeBase
 
@@ -33,3 +34,9 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def apply_changes(row: Base, changes: BaseModel) -> None:
+    """Copy the fields that the request named from `changes` to `row`."""
+    for name, value in changes.model_dump(exclude_unset=True).items():
+        setattr(row, name, value)

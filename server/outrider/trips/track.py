@@ -1,0 +1,94 @@
+"""Turns GPS fixes into the line that was ridden. Pure functions.
+
+Summing the distances between raw fixes overstates a trip: noise lengthens every step, and a
+parked phone drifts. Rates of movement exist only inside these functions and are never stored.
+"""
+
+from collections.abc import Sequence
+
+import numpy as np
+from numpy.typing import NDArray
+
+from outrider.geometry import METRES_PER_DEGREE, LatLon, simplify_line
+
+# One row per fix, in time order, with the columns below.
+type Track = NDArray[np.float64]
+TIME_S, LAT, LON, ACCURACY_M = range(4)
+POSITION = slice(LAT, LON + 1)
+
+MAX_ACCURACY_M = 50
+# A fix that is reached and left faster than this, in opposite directions, is an outlier.
+MAX_RATE_MPS = 90
+STOP_HALF_WINDOW_S = 15
+STOP_MAX_RATE_MPS = 1.2
+# Savitzky-Golay weights: a parabola through seven fixes removes noise and keeps a hairpin.
+SMOOTHING_WEIGHTS = np.array([-2, 3, 6, 7, 6, 3, -2]) / 21
+SMOOTHING_MAX_INTERVAL_S = 1.5
+TRAIL_TOLERANCE_M = 3
+
+
+def clean_track(track: Track) -> list[LatLon]:
+    """Return the positions without inaccurate fixes, outliers, noise and drift at stops."""
+    track = drop_inaccurate_fixes(track)
+    if len(track) >= 3:
+        track = drop_stops(smooth_positions(drop_outliers(track)))
+    return get_positions(track)
+
+
+def simplify_trail(line: Sequence[LatLon]) -> list[LatLon]:
+    """Keep only the shape: the spacing of fixes taken once a second would reveal the speed."""
+    return simplify_line(line, TRAIL_TOLERANCE_M)
+
+
+def get_positions(track: Track) -> list[LatLon]:
+    return list(zip(track[:, LAT].tolist(), track[:, LON].tolist(), strict=True))
+
+
+def drop_inaccurate_fixes(track: Track) -> Track:
+    return track[track[:, ACCURACY_M] <= MAX_ACCURACY_M]
+
+
+def drop_outliers(track: Track) -> Track:
+    previous, current, following = track[:-2], track[1:-1], track[2:]
+    detour_m = (
+        get_distances_m(previous, current)
+        + get_distances_m(current, following)
+        - get_distances_m(previous, following)
+    )
+    is_outlier = detour_m > MAX_RATE_MPS * (following[:, TIME_S] - previous[:, TIME_S])
+    return track[~np.pad(is_outlier, 1)]
+
+
+def smooth_positions(track: Track) -> Track:
+    """Smooth each fix whose neighbours are about a second apart, and keep the others."""
+    window_size = len(SMOOTHING_WEIGHTS)
+    if len(track) < window_size:
+        return track
+    windows = np.lib.stride_tricks.sliding_window_view(track, window_size, axis=0)
+    is_dense = np.diff(windows[:, TIME_S]).max(axis=1) <= SMOOTHING_MAX_INTERVAL_S
+    smoothed = track.copy()
+    centre_indices = np.flatnonzero(is_dense) + window_size // 2
+    smoothed[centre_indices, POSITION] = windows[is_dense, POSITION] @ SMOOTHING_WEIGHTS
+    return smoothed
+
+
+def drop_stops(track: Track) -> Track:
+    """Drop the fixes taken at rest, except the first and the last of the track."""
+    times_s = track[:, TIME_S]
+    before = track[np.searchsorted(times_s, times_s - STOP_HALF_WINDOW_S)]
+    after = track[np.searchsorted(times_s, times_s + STOP_HALF_WINDOW_S, side="right") - 1]
+    is_stopped = is_at_rest(before, track) | is_at_rest(track, after)
+    is_stopped[[0, -1]] = False
+    return track[~is_stopped]
+
+
+def is_at_rest(start: Track, end: Track) -> NDArray[np.bool_]:
+    return get_distances_m(start, end) < STOP_MAX_RATE_MPS * (end[:, TIME_S] - start[:, TIME_S])
+
+
+def get_distances_m(start: Track, end: Track) -> NDArray[np.float64]:
+    """Return the equirectangular distance between each pair of rows."""
+    north_deg = end[:, LAT] - start[:, LAT]
+    east_deg = (end[:, LON] - start[:, LON]) * np.cos(np.radians(start[:, LAT]))
+    distances_m: NDArray[np.float64] = np.hypot(north_deg, east_deg) * METRES_PER_DEGREE
+    return distances_m
