@@ -1,0 +1,1 @@
+export { PermissionsStepScreen as default } from "@/features/onboarding/PermissionsStepScreen";
