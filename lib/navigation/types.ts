@@ -19,6 +19,8 @@ export interface RouteProgress {
 export interface Announcement {
   id: string;
   step: Step;
+  /** Steps that follow `step` so closely that `text` names them too. */
+  followingSteps: Step[];
   text: string;
 }
 
@@ -29,7 +31,7 @@ export interface BendWarning {
   isHairpin: boolean;
   /** Above 1 when several bends qualify together. */
   bendCount: number;
-  /** The lowest of the series. */
+  /** The lowest of the series, rounded down. */
   advisorySpeedKmh: number;
   distanceM: number;
 }
@@ -44,6 +46,7 @@ export interface BendUpdate {
 export interface NavigationUpdate extends BendUpdate {
   progress: RouteProgress;
   announcement: Announcement | null;
+  /** True at every accurate, moving fix off the route, so the caller paces its requests. */
   needsReroute: boolean;
 }
 
@@ -54,9 +57,17 @@ export interface RouteNavigator {
   addFix(fix: Fix): NavigationUpdate;
 }
 
+export interface PathRequest extends LatLon {
+  headingDeg: number;
+}
+
+export interface LookaheadUpdate extends BendUpdate {
+  /** Set when the path is missing, left or about to run out, at most once in 5 s. */
+  pathRequest: PathRequest | null;
+}
+
 /** Warns of bends on a ride without a destination. */
 export interface LookaheadNavigator {
   setPath(path: LookaheadPath): void;
-  /** `pathRequest` is set when the path is missing, left or about to run out. */
-  addFix(fix: Fix): BendUpdate & { pathRequest: (LatLon & { headingDeg: number }) | null };
+  addFix(fix: Fix): LookaheadUpdate;
 }
