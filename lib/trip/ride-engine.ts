@@ -61,7 +61,7 @@ export function createRideEngine(context: TripContext, parts: RideParts): RideEn
     if (!ride || fix.timeMs === ride.lastFixTimeMs) return;
     ride.lastFixTimeMs = fix.timeMs;
     reportCrash(ride.detector.addFix(fix));
-    incidents.getCurrent()?.addFix(fix);
+    incidents.addFix(fix);
     protection.addFix(fix);
     outbox.addPoint(ride.tripId, fix);
     trail.addFix(fix);

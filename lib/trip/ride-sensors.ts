@@ -1,4 +1,5 @@
 import type { AccelerometerSample } from "@/lib/detection/types";
+import { isValidFix } from "@/lib/geo/fix";
 import type { Fix } from "@/lib/geo/types";
 import { runSafely } from "@/lib/run-safely";
 
@@ -16,15 +17,6 @@ export interface RideSensors {
   startAccelerometer(): Promise<void>;
   restartAccelerometer(): Promise<void>;
   stop(): Promise<void>;
-}
-
-export function isValidFix({ timeMs, lat, lon, accuracyM }: Fix): boolean {
-  return (
-    Number.isFinite(timeMs + accuracyM) &&
-    accuracyM >= 0 &&
-    Math.abs(lat) <= 90 &&
-    Math.abs(lon) <= 180
-  );
 }
 
 /** Runs overdue deadlines after each sensor event, because a locked phone can suspend timers. */

@@ -1,16 +1,23 @@
 /** The wording of the texts that contacts receive. */
-import type { PhoneIncident, TripSummary } from "./types";
+import type { PhoneIncident, TripPlan } from "./types";
 
 function formatName(displayName: string | null | undefined): string {
   return displayName ?? "Your contact";
 }
 
-export function formatStartText(shareUrl: string): string {
-  return `I'm heading out on a ride. Follow me live on Outrider: ${shareUrl}`;
+export function formatStartText(plan: TripPlan | null, shareUrl: string): string {
+  const opening = plan ? `I'm riding to ${plan.destination.name}.` : "I'm heading out on a ride.";
+  return `${opening} Follow me live: ${shareUrl}`;
 }
 
-export function formatEndText({ hasArrived }: TripSummary, shareUrl: string): string {
-  return `${hasArrived ? "I've arrived safely." : "My ride is over, all is well."} ${shareUrl}`;
+export function formatEndText(
+  plan: TripPlan | null,
+  hasArrived: boolean,
+  shareUrl: string,
+): string {
+  return plan && hasArrived
+    ? `I've arrived safely at ${plan.destination.name}. ${shareUrl}`
+    : `My ride is over and all is well. ${shareUrl}`;
 }
 
 export function formatEmergencyText(

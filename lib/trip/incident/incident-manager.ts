@@ -1,4 +1,6 @@
+import { createMovementMonitor } from "@/lib/detection/movement-monitor";
 import type { SuspectedCrash } from "@/lib/detection/types";
+import type { Fix } from "@/lib/geo/types";
 
 import type { TripContext } from "../context";
 import { createPhoneIncident, hasUnresolvedIncident } from "./incident-state";
@@ -9,6 +11,8 @@ import { runIncident, type RunningIncident } from "./running-incident";
 export interface IncidentManager {
   restore(): Promise<void>;
   getCurrent(): RunningIncident | null;
+  /** Needs every fix of the ride: a report looks back to before the detection. */
+  addFix(fix: Fix): void;
   /** Starts a countdown, unless an incident is already unresolved. */
   reportCrash(tripId: string, crash: SuspectedCrash): void;
   /** Stops the incident and keeps it in storage. */
@@ -20,6 +24,7 @@ export interface IncidentManager {
 export function createIncidentManager(context: TripContext): IncidentManager {
   const { adapters, clock, outbox, store } = context;
   const storedIncident = createStoredIncident(adapters.storage);
+  const movementMonitor = createMovementMonitor();
   let current: RunningIncident | null = null;
 
   function stop(): void {
@@ -30,9 +35,13 @@ export function createIncidentManager(context: TripContext): IncidentManager {
   return {
     stop,
     getCurrent: () => current,
+    addFix(fix) {
+      movementMonitor.addFix(fix);
+      current?.checkRiding();
+    },
     async restore() {
       const incident = await storedIncident.read();
-      if (incident) current = runIncident(context, incident);
+      if (incident) current = runIncident(context, incident, movementMonitor);
     },
     reportCrash(tripId, crash) {
       if (hasUnresolvedIncident(store.getState())) return;
@@ -47,7 +56,7 @@ export function createIncidentManager(context: TripContext): IncidentManager {
         peakG: crash.peakG,
         detectedAtMs,
       });
-      current = runIncident(context, incident);
+      current = runIncident(context, incident, movementMonitor);
     },
     clear() {
       stop();

@@ -1,7 +1,6 @@
 import { getData } from "@/lib/api/client";
 import type { Incident } from "@/lib/api/types";
-import { createMovementMonitor } from "@/lib/detection/movement-monitor";
-import type { Fix } from "@/lib/geo/types";
+import type { MovementMonitor } from "@/lib/detection/types";
 import { scheduleInterval } from "@/lib/timing";
 
 import type { TripContext } from "../context";
@@ -22,7 +21,8 @@ export const REPORT_INTERVAL_MS = 10_000;
 
 /** One incident, from its detection or restoration until `stop`. */
 export interface RunningIncident {
-  addFix(fix: Fix): void;
+  /** Ends the alarm as soon as the rider is riding, ahead of the periodic report. */
+  checkRiding(): void;
   /** Takes the server's answer to a message, or undefined when it refused one. */
   applyServerIncident(incident: Incident | undefined): void;
   poll(): Promise<void>;
@@ -32,11 +32,14 @@ export interface RunningIncident {
   stop(): void;
 }
 
-export function runIncident(context: TripContext, initialIncident: PhoneIncident): RunningIncident {
+export function runIncident(
+  context: TripContext,
+  initialIncident: PhoneIncident,
+  movementMonitor: MovementMonitor,
+): RunningIncident {
   const { api, clock, outbox, store } = context;
   const incidentId = initialIncident.id;
   const storedIncident = createStoredIncident(context.adapters.storage);
-  const movementMonitor = createMovementMonitor();
   const texts = createEmergencyTexts(context, () => (isStopped ? null : incident), updateIncident);
   let incident = initialIncident;
   let serverRevision = -1;
@@ -144,9 +147,7 @@ export function runIncident(context: TripContext, initialIncident: PhoneIncident
     escalate,
     cancel,
     sendCancellationText: texts.sendCancellation,
-    addFix(fix) {
-      movementMonitor.addFix(fix);
-      // Riding away ends the alarm at once, not at the next periodic report.
+    checkRiding() {
       const isRiding = movementMonitor.getReport(clock.now())?.isRiding;
       if (isRiding && isUnresolved(incident.status)) reportMovement();
     },

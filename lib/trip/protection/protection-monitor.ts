@@ -1,12 +1,12 @@
 import type { Unsubscribe } from "@/lib/adapters";
 import type { AccelerometerSample } from "@/lib/detection/types";
 import { isCovered } from "@/lib/geo/coverage";
+import { isValidFix } from "@/lib/geo/fix";
 import type { Fix } from "@/lib/geo/types";
 import { runSafely } from "@/lib/run-safely";
 import { scheduleInterval } from "@/lib/timing";
 
 import type { TripContext } from "../context";
-import { isValidFix } from "../ride-sensors";
 import { createProtectionAnnouncer, type ProtectionAnnouncer } from "./protection-announcer";
 import { FIX_TIMEOUT_MS, getProtectionStatus, type ProtectionInputs } from "./protection-status";
 import { createSampleRateMeter, type SampleRateMeter } from "./sample-rate-meter";

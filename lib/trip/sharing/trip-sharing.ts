@@ -8,6 +8,7 @@ import type { ActiveTrip, ShareMessageState, TripController } from "../types";
 import { createShareToken } from "./share-token";
 
 type SharingState = Pick<ActiveTrip, "shareUrl" | "shareMessages">;
+type SharedTrip = SharingState & Pick<ActiveTrip, "id" | "plan">;
 
 export interface TripSharing extends Pick<
   TripController,
@@ -21,7 +22,7 @@ export function createTripSharing(context: TripContext): TripSharing {
   const { adapters, outbox, store } = context;
 
   /** The active trip, or the ended one whose summary is shown. */
-  function findTrip(): (SharingState & { id: string }) | null {
+  function findTrip(): SharedTrip | null {
     const { trip, summary } = store.getState();
     return trip ?? (summary && { ...summary, id: summary.tripId });
   }
@@ -47,7 +48,7 @@ export function createTripSharing(context: TripContext): TripSharing {
   }
 
   /** The server has the token by the time the rider presses Send, if there is a data link. */
-  function ensureShareUrl(trip: SharingState & { id: string }): string {
+  function ensureShareUrl(trip: SharedTrip): string {
     if (trip.shareUrl) return trip.shareUrl;
     const token = createShareToken(adapters.random);
     const shareUrl = `${context.apiUrl}/share/${token}`;
@@ -58,7 +59,6 @@ export function createTripSharing(context: TripContext): TripSharing {
 
   async function sendMessages(kind: ShareMessageState["kind"], contacts: Contact[]): Promise<void> {
     const trip = findTrip();
-    const { summary } = store.getState();
     if (!trip) throw new ActionError("There is no ride to share.");
     if (context.getRider()?.share_default === false) {
       throw new ActionError("Trip sharing is off. Turn it on in Profile.");
@@ -76,8 +76,11 @@ export function createTripSharing(context: TripContext): TripSharing {
     saveMessages(trip.id, messages, "queued");
 
     const phoneNumbers = contacts.map(({ phone_e164 }) => phone_e164);
+    const hasArrived = store.getState().summary?.hasArrived ?? false;
     const body =
-      kind === "end" && summary ? formatEndText(summary, shareUrl) : formatStartText(shareUrl);
+      kind === "end"
+        ? formatEndText(trip.plan, hasArrived, shareUrl)
+        : formatStartText(trip.plan, shareUrl);
     const result = await runSafely("Composing a text", () =>
       adapters.sms.compose(phoneNumbers, body),
     );
