@@ -1,0 +1,17 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "@/App";
+
+import { createSimulator } from "./simulator/simulator";
+import { Workbench } from "./simulator/Workbench";
+
+/** A wider window shows the simulator panel, with the app in a frame of a phone's size. */
+const MAX_PHONE_WIDTH = 600;
+
+if (window.innerWidth > MAX_PHONE_WIDTH) {
+  registerRootComponent(Workbench);
+} else {
+  const simulator = createSimulator();
+  window.simulator = simulator;
+  registerRootComponent(() => <App services={simulator.services} />);
+}
