@@ -73,7 +73,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("preview_polyline", sa.Text(), nullable=False),
         sa.Column("polyline", sa.Text(), nullable=False),
-        sa.Column("bends", postgresql.JSONB(astext_type=Text()), nullable=False),
+        sa.Column("bends", postgresql.JSONB(), nullable=False),
         sa.CheckConstraint(
             "bend_score BETWEEN 0 AND 100", name=op.f("ck_community_rides_bend_score_range")
         ),
