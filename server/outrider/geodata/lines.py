@@ -3,13 +3,11 @@
 import numpy as np
 from numpy.typing import NDArray
 
-type Position = tuple[float, float]
+from outrider.geometry import METRES_PER_DEGREE
+
 type Floats = NDArray[np.floating]
 type Integers = NDArray[np.integer]
 type Booleans = NDArray[np.bool_]
-
-EARTH_RADIUS_M = 6_371_008.8
-METRES_PER_DEGREE = EARTH_RADIUS_M * np.pi / 180
 
 
 def get_vectors_m(starts: Floats, ends: Floats) -> Floats:

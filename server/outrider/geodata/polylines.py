@@ -1,0 +1,38 @@
+"""The encoded polyline format on arrays.
+
+The `polyline` package loops in Python, and would take a third of the time of a fast route.
+"""
+
+import numpy as np
+
+from outrider.geodata.lines import Floats
+from outrider.geometry import POLYLINE_PRECISION
+
+SCALE = 10**POLYLINE_PRECISION
+ASCII_OFFSET = 63
+CHUNK_BITS = 5
+CHUNK_MASK = 0x1F
+CONTINUATION_BIT = 0x20
+# Enough for a difference of 360 degrees.
+MAX_CHUNK_COUNT = 6
+
+
+def encode_line(line: Floats) -> str:
+    deltas = np.diff(np.rint(line * SCALE).astype(np.int64), axis=0, prepend=0).ravel()
+    values = np.where(deltas < 0, ~(deltas << 1), deltas << 1)
+    remainders = values[:, None] >> (CHUNK_BITS * np.arange(MAX_CHUNK_COUNT))
+    chunks = (remainders & CHUNK_MASK) | np.where(remainders > CHUNK_MASK, CONTINUATION_BIT, 0)
+    is_used = remainders > 0
+    is_used[:, 0] = True
+    return (chunks[is_used] + ASCII_OFFSET).astype(np.uint8).tobytes().decode()
+
+
+def decode_line(encoded: str) -> Floats:
+    chunks = np.frombuffer(encoded.encode(), dtype=np.uint8).astype(np.int64) - ASCII_OFFSET
+    ends = np.flatnonzero(chunks < CONTINUATION_BIT) + 1
+    starts = np.concatenate([[0], ends[:-1]])
+    shifts = CHUNK_BITS * (np.arange(len(chunks)) - np.repeat(starts, ends - starts))
+    values = np.add.reduceat((chunks & CHUNK_MASK) << shifts, starts)
+    deltas = np.where(values & 1, ~(values >> 1), values >> 1)
+    line: Floats = np.cumsum(deltas.reshape(-1, 2), axis=0) / SCALE
+    return line

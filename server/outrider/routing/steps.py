@@ -1,0 +1,89 @@
+"""Turns the engine's manoeuvres into the steps that a rider needs."""
+
+from collections import Counter
+from collections.abc import Sequence
+
+import numpy as np
+
+from outrider.geodata.engine_types import Directions, Manoeuvre
+from outrider.geodata.lines import Floats, Integers
+from outrider.routing.schemas import Step
+
+# The engine's distances differ slightly from ours, so a manoeuvre is looked for around them.
+SEARCH_REACH_M = 50
+
+GENTLE_MODIFIERS = ("straight", "slight left", "slight right")
+ROUNDABOUT_TYPES = ("roundabout", "rotary")
+ROUNDABOUT_EXIT_TYPES = ("exit roundabout", "exit rotary")
+
+
+def locate_manoeuvres(directions: Directions) -> list[int]:
+    """Return the index in `directions.line` of each manoeuvre."""
+    offsets_m = np.cumulative_sum(directions.path.lengths_m, include_initial=True)
+    indices = [0]
+    for previous, manoeuvre in zip(directions.manoeuvres, directions.manoeuvres[1:], strict=False):
+        expected_m = offsets_m[indices[-1]] + previous.distance_m
+        reach_m = SEARCH_REACH_M + 0.01 * previous.distance_m
+        start, end = offsets_m.searchsorted((expected_m - reach_m, expected_m + reach_m))
+        start = min(max(start, indices[-1]), len(offsets_m) - 1)
+        errors = np.abs(directions.line[start : end + 1] - manoeuvre.position).sum(axis=1)
+        indices.append(int(start + errors.argmin()))
+    indices[-1] = len(offsets_m) - 1
+    return indices
+
+
+def build_steps(
+    manoeuvres: Sequence[Manoeuvre], indices: Sequence[int], offsets_m: Floats, stroke_ids: Integers
+) -> list[Step]:
+    """`indices` locates each manoeuvre on the line, and `stroke_ids` has one id per segment."""
+    steps: list[Step] = []
+    for number, (manoeuvre, index) in enumerate(zip(manoeuvres, indices, strict=True)):
+        stays_on_road = 0 < index < len(stroke_ids) and stroke_ids[index - 1] == stroke_ids[index]
+        is_terminal = number in (0, len(manoeuvres) - 1)
+        if is_terminal or _needs_instruction(manoeuvre, steps[-1], stays_on_road):
+            steps.append(_create_step(manoeuvre, float(offsets_m[index])))
+        else:
+            steps[-1].duration_s = round(steps[-1].duration_s + manoeuvre.duration_s, 1)
+    return steps
+
+
+def get_main_road_name(manoeuvres: Sequence[Manoeuvre]) -> str:
+    distances_m: Counter[str] = Counter()
+    for manoeuvre in manoeuvres:
+        if label := (manoeuvre.ref or "").partition(";")[0] or manoeuvre.name:
+            distances_m[label] += round(manoeuvre.distance_m)
+    return max(distances_m, key=distances_m.__getitem__, default="")
+
+
+def _needs_instruction(manoeuvre: Manoeuvre, previous: Step, stays_on_road: bool) -> bool:
+    # These two mark a via point.
+    if manoeuvre.type in ("depart", "arrive"):
+        return False
+    if manoeuvre.is_ferry != previous.is_ferry:
+        return True
+    if manoeuvre.type in ROUNDABOUT_EXIT_TYPES:
+        return previous.type not in ROUNDABOUT_TYPES
+    if manoeuvre.type in ("new name", "continue", "notification"):
+        return not stays_on_road and manoeuvre.modifier not in GENTLE_MODIFIERS
+    if manoeuvre.type == "turn":
+        return not (stays_on_road and manoeuvre.modifier == "straight")
+    return True
+
+
+def _create_step(manoeuvre: Manoeuvre, offset_m: float) -> Step:
+    return Step(
+        # A change of name that gets this far is a turn at a junction.
+        type="turn" if manoeuvre.type == "new name" else manoeuvre.type,
+        modifier=manoeuvre.modifier,
+        exit=manoeuvre.exit,
+        name=manoeuvre.name,
+        ref=manoeuvre.ref,
+        destinations=manoeuvre.destinations,
+        rotary_name=manoeuvre.rotary_name,
+        is_ferry=manoeuvre.is_ferry,
+        bearing_after=manoeuvre.bearing_after,
+        lat=manoeuvre.position[0],
+        lon=manoeuvre.position[1],
+        offset_m=round(offset_m, 1),
+        duration_s=manoeuvre.duration_s,
+    )

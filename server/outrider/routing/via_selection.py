@@ -1,0 +1,48 @@
+"""Picks the via points that are worth combining for one request."""
+
+import numpy as np
+
+from outrider.geodata.engine_types import Dataset, Waypoint
+from outrider.geodata.lines import get_distances_m, get_vectors_m
+from outrider.geodata.region import Region
+from outrider.geometry import METRES_PER_DEGREE
+
+# The straight lines through a via point add up to at most this many times the fastest route.
+MAX_DISTANCE_RATIO = 1.3
+# One via point is kept per grid cell, and the fastest route is this many cells long.
+CELLS_PER_ROUTE = 25
+POOL_SIZE = 120
+VIA_POINT_COUNT = 50
+
+
+def select_via_points(
+    region: Region, start: Waypoint, end: Waypoint, distance_m: float, max_duration_s: float
+) -> np.ndarray:
+    """Return the bendiest via points within `max_duration_s`, ordered from `start` to `end`."""
+    pool = _select_pool(region.via_points, start, end, distance_m)
+    if len(pool) == 0:
+        return pool
+    waypoints = [Waypoint((lat, lon)) for lat, lon in pool["position"].tolist()]
+    before_s = region.engine.get_table(Dataset.DURATION, [start], waypoints).durations_s[0]
+    after_s = region.engine.get_table(Dataset.DURATION, waypoints, [end]).durations_s[:, 0]
+    indices = np.flatnonzero(before_s + after_s <= max_duration_s)[:VIA_POINT_COUNT]
+    progress = before_s[indices] - after_s[indices]
+    selected: np.ndarray = pool[indices[np.argsort(progress)]]
+    return selected
+
+
+def _select_pool(
+    via_points: np.ndarray, start: Waypoint, end: Waypoint, distance_m: float
+) -> np.ndarray:
+    """Return via points in an ellipse around both ends, spread over it, the bendiest first."""
+    ends = np.array([start.position, end.position])
+    reach_m = MAX_DISTANCE_RATIO * distance_m
+    lat_range = ends[:, 0].mean() + np.array([-0.5, 0.5]) * reach_m / METRES_PER_DEGREE
+    points = via_points[slice(*np.searchsorted(via_points["position"][:, 0], lat_range))]
+    points = points[get_distances_m(ends[:, None], points["position"]).sum(axis=0) <= reach_m]
+    points = points[np.argsort(-points["bend_length_m"], kind="stable")]
+
+    cells = get_vectors_m(ends[0], points["position"]) // (distance_m / CELLS_PER_ROUTE)
+    _, indices = np.unique(cells[:, 0] + 1j * cells[:, 1], return_index=True)
+    pool: np.ndarray = points[np.sort(indices)[:POOL_SIZE]]
+    return pool
