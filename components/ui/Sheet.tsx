@@ -54,7 +54,7 @@ function OpenSheet({ onClose, children, ...heading }: Omit<SheetProps, "isOpen">
       stackBehavior="push"
       topInset={padding.top}
       backdropComponent={Scrim}
-      backgroundComponent={Background}
+      backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
@@ -88,7 +88,7 @@ function Scrim({ style, ...props }: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 

@@ -1,0 +1,1 @@
+export { RideHomeScreen as default } from "@/features/route-planning/RideHomeScreen";

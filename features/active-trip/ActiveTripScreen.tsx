@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from "react";
+
+import { MapScreen } from "@/components/map/MapScreen";
+import { useFollowCamera } from "@/components/map/use-follow-camera";
+import { IconButton } from "@/components/ui/IconButton";
+import { useScreenPadding } from "@/components/ui/use-screen-padding";
+import { useServices, useTripState } from "@/lib/services-context";
+import { colors, sizes } from "@/lib/theme";
+import type { ActiveTrip } from "@/lib/trip/types";
+
+import { RideBanners } from "./RideBanners";
+import { RidePanel } from "./RidePanel";
+import { RidingMap } from "./RidingMap";
+import { useRidingCamera } from "./use-riding-camera";
+
+export function ActiveTripScreen(): ReactElement | null {
+  const activeTrip = useTripState((state) => state.trip);
+  return activeTrip && <RunningRide activeTrip={activeTrip} />;
+}
+
+function RunningRide({ activeTrip }: { activeTrip: ActiveTrip }): ReactElement {
+  const { adapters, trip } = useServices();
+  const follow = useFollowCamera(useRidingCamera());
+  const { isMuted } = activeTrip;
+  useEffect(() => adapters.system.keepScreenAwake(), [adapters.system]);
+
+  return (
+    <MapScreen
+      map={<RidingMap follow={follow} />}
+      header={<RideBanners activeTrip={activeTrip} />}
+      controls={
+        <>
+          {!follow.isFollowing && (
+            <IconButton
+              icon="navigation"
+              label="Recentre"
+              variant="overlay"
+              size={sizes.ridingTarget}
+              color={colors.blue}
+              onPress={follow.recenter}
+            />
+          )}
+          <IconButton
+            icon={isMuted ? "volume-off" : "volume-high"}
+            label={isMuted ? "Unmute guidance" : "Mute guidance"}
+            variant="overlay"
+            size={sizes.ridingTarget}
+            color={isMuted ? colors.amberText : colors.text}
+            onPress={() => trip.setMuted(!isMuted)}
+          />
+        </>
+      }
+      panelStyle={{ paddingBottom: useScreenPadding().bottom }}
+    >
+      <RidePanel activeTrip={activeTrip} />
+    </MapScreen>
+  );
+}

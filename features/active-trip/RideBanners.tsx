@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Notice } from "@/components/ui/Notice";
+import { PROBLEM_TEXTS } from "@/features/protection/protection-texts";
+import { ShareMessageList } from "@/features/sharing/ShareMessageList";
+import { useTripState } from "@/lib/services-context";
+import { colors, radii, shadows, spacing } from "@/lib/theme";
+import type { ActiveTrip } from "@/lib/trip/types";
+
+import { BendBanner } from "./BendBanner";
+import { GuidanceBanner } from "./GuidanceBanner";
+
+/** Beyond this distance the rider is under way, and start-of-ride notices leave the map. */
+const SETTING_OFF_DISTANCE_M = 200;
+
+export function RideBanners({ activeTrip }: { activeTrip: ActiveTrip }): ReactElement {
+  return (
+    <View style={styles.banners}>
+      {activeTrip.plan && <GuidanceBanner plan={activeTrip.plan} />}
+      <MostUrgentNotice activeTrip={activeTrip} />
+    </View>
+  );
+}
+
+/** One at a time, so that most of the screen stays map. */
+function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElement | null {
+  const bendWarning = useTripState((state) => state.guidance.bendWarning);
+  const [problem] = useTripState((state) => state.protection.problems);
+  const failedMessages = activeTrip.shareMessages.filter(({ status }) => status === "failed");
+
+  if (bendWarning) return <BendBanner warning={bendWarning} />;
+  if (problem && PROBLEM_TEXTS[problem].stopsDetection) {
+    const { icon, explanation } = PROBLEM_TEXTS[problem];
+    return (
+      <Notice
+        tone="red"
+        icon={icon}
+        title="You’re not protected"
+        message={explanation}
+        style={styles.notice}
+      />
+    );
+  }
+  if (activeTrip.distanceM > SETTING_OFF_DISTANCE_M) return null;
+  if (activeTrip.shareUrl && failedMessages.length > 0) {
+    return <ShareMessageList messages={failedMessages} style={[styles.notice, styles.white]} />;
+  }
+  if (activeTrip.plan) return null;
+  return (
+    <Notice
+      tone="navySolid"
+      icon="motorbike"
+      title="Free ride"
+      message="No destination. You can lock your phone and go."
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm, paddingHorizontal: spacing.sm, pointerEvents: "box-none" },
+  notice: { borderRadius: radii.card, boxShadow: shadows.ridingBanner },
+  white: { backgroundColor: colors.card },
+});
