@@ -1,0 +1,10 @@
+{% extends "console/base.html" %}
+{% import "console/macros.html" as ui %}
+
+{% block body %}
+  <main class="auth">
+    {{ ui.brand() }}
+    <div class="card auth-card">{% block form %}{% endblock %}</div>
+    <p class="muted">For emergency operators. Riders sign in with the Outrider app.</p>
+  </main>
+{% endblock %}
