@@ -34,7 +34,6 @@ export default function RootLayout(): ReactElement {
         </Stack.Protected>
         <Stack.Protected guard={phase === "onboarding"}>
           <Stack.Screen name="onboarding/permissions" options={PHASE_ENTRY_OPTIONS} />
-          <Stack.Screen name="onboarding/profile" />
         </Stack.Protected>
         <Stack.Protected guard={phase === "ready"}>
           <Stack.Screen name="(tabs)" options={PHASE_ENTRY_OPTIONS} />
@@ -46,8 +45,9 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="profile/credits" />
           <Stack.Screen name="profile/delete-account" />
         </Stack.Protected>
-        {/* Saving the profile ends the onboarding phase, and this optional step follows it. */}
+        {/* Saving the profile ends the onboarding phase, before the optional contacts step. */}
         <Stack.Protected guard={phase === "onboarding" || phase === "ready"}>
+          <Stack.Screen name="onboarding/profile" />
           <Stack.Screen name="onboarding/contacts" />
         </Stack.Protected>
         <Stack.Protected guard={phase === "ready" || phase === "riding"}>

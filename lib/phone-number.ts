@@ -63,10 +63,14 @@ export function getPhoneMask({ country, text }: PhoneEntry): (string | RegExp)[]
   return [...formatted].map((character) => (/\d/.test(character) ? /\d/ : character));
 }
 
-/** Returns the number in E.164, or null when it is not valid. */
+/** Returns the number in E.164, or null when it is incomplete. */
 export function parsePhoneEntry({ country, text }: PhoneEntry): string | null {
   const phoneNumber = parsePhoneNumberFromString(normalizeText(text), country);
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+  if (!phoneNumber?.isPossible()) return null;
+  // The length is enough, as new ranges outdate the library, unless a leftover trunk "0" makes up
+  // for a missing digit.
+  if (phoneNumber.nationalNumber.startsWith("0") && !phoneNumber.isValid()) return null;
+  return phoneNumber.number;
 }
 
 export const phoneEntrySchema = z.custom<PhoneEntry>().transform((entry, context) => {

@@ -2,6 +2,9 @@ import { z } from "zod";
 
 export const CODE_LENGTH = 6;
 
+/** Checks only the structure, in any script. The server does the full validation. */
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+
 export const signInSchema = z.object({
   email: z
     .string()
@@ -10,7 +13,7 @@ export const signInSchema = z.object({
     .min(1, "Enter your email address.")
     .pipe(
       z.email({
-        pattern: z.regexes.unicodeEmail,
+        pattern: EMAIL_PATTERN,
         error: "Enter an address like name@example.com.",
       }),
     ),

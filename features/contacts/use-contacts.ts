@@ -48,7 +48,7 @@ export function useUpdateContact(
   const { api } = useServices();
   return useContactMutation(
     (body: Partial<ContactValues>) =>
-      getData(api.PATCH("/contacts/{id}", { params: { path: { id } }, body })),
+      getData(api.PATCH("/contacts/{contact_id}", { params: { path: { contact_id: id } }, body })),
     (contacts, updated) => contacts.map((contact) => (contact.id === id ? updated : contact)),
   );
 }
@@ -56,7 +56,7 @@ export function useUpdateContact(
 export function useDeleteContact(id: string): UseMutationResult<unknown, Error, void> {
   const { api } = useServices();
   return useContactMutation<unknown, void>(
-    () => getData(api.DELETE("/contacts/{id}", { params: { path: { id } } })),
+    () => getData(api.DELETE("/contacts/{contact_id}", { params: { path: { contact_id: id } } })),
     (contacts) => contacts.filter((contact) => contact.id !== id),
   );
 }
