@@ -5,7 +5,7 @@ Usage: python -m dev.convert_world_atlas ../node_modules/world-atlas/countries-1
 
 import argparse
 import json
-from collections import Counter
+from collections import Counter, defaultdict
 from pathlib import Path
 from typing import Any
 
@@ -14,8 +14,14 @@ import shapely
 from numpy.typing import NDArray
 from shapely.affinity import translate
 
+from outrider.places.towns import load_towns
 from outrider.places.world import COORDINATE_SCALE, WORLD_PATH
 
+RENAMED_COUNTRIES = {"Macedonia": "North Macedonia", "eSwatini": "Eswatini"}
+# Drawn several times their true size, so their borders are left out.
+MISDRAWN_COUNTRIES = {"Monaco"}
+TOWN_RADIUS_DEG = 0.004
+MAX_TOWN_REACH_DEG = 0.06
 CELL_SIZE_DEG = 5
 CELLS = shapely.STRtree(
     [
@@ -32,28 +38,57 @@ def convert_topology(topology: dict[str, Any]) -> dict[str, Any]:
         np.cumsum(arc, axis=0) * transform["scale"] + transform["translate"]
         for arc in topology["arcs"]
     ]
-    names: list[str] = []
-    polygons: list[shapely.Polygon] = []
+    countries: dict[str, list[shapely.Polygon]] = defaultdict(list)
     arc_use_counts: Counter[int] = Counter()
     for country in topology["objects"]["countries"]["geometries"]:
+        name = RENAMED_COUNTRIES.get(country["properties"]["name"], country["properties"]["name"])
         parts = [country["arcs"]] if country["type"] == "Polygon" else country["arcs"]
-        arc_use_counts.update({max(arc, ~arc) for part in parts for ring in part for arc in ring})
         for part in parts:
-            pieces = _cut_into_cells([_join_arcs(arcs, ring) for ring in part])
-            polygons += pieces
-            names += [country["properties"]["name"]] * len(pieces)
+            countries[name] += _cut_into_cells([_join_arcs(arcs, ring) for ring in part])
+        if name not in MISDRAWN_COUNTRIES:
+            arc_use_counts.update({max(i, ~i) for part in parts for ring in part for i in ring})
 
+    centres = _find_centres(countries)
+    _add_land_under_towns(countries)
+    polygons = [polygon for pieces in countries.values() for polygon in pieces]
     borders = [shapely.LineString(arcs[arc]) for arc, count in arc_use_counts.items() if count > 1]
     _, land_coordinates, (ring_offsets, polygon_offsets) = shapely.to_ragged_array(polygons)
     _, border_coordinates, (border_offsets,) = shapely.to_ragged_array(borders)
     return {
-        "country_names": np.array(names),
+        "country_names": np.array([name for name, pieces in countries.items() for _ in pieces]),
         "land_deltas": _encode_deltas(land_coordinates),
         "ring_offsets": ring_offsets,
         "polygon_offsets": polygon_offsets,
         "border_deltas": _encode_deltas(border_coordinates),
         "border_offsets": border_offsets,
+        "centre_names": np.array(list(centres)),
+        "centres": np.array(list(centres.values())),
     }
+
+
+def _find_centres(countries: dict[str, list[shapely.Polygon]]) -> dict[str, list[float]]:
+    """Return the longitude, latitude and area of each country's largest part, largest first."""
+    centres = {}
+    for name, pieces in countries.items():
+        if pieces:
+            parts = shapely.get_parts(shapely.union_all(shapely.buffer(pieces, 0.001)))
+            mainland = max(parts, key=lambda part: part.area)
+            centre = shapely.maximum_inscribed_circle(mainland, 0.05).coords[0]
+            centres[name] = [*centre, mainland.area]
+    return dict(sorted(centres.items(), key=lambda item: -item[1][2]))
+
+
+def _add_land_under_towns(countries: dict[str, list[shapely.Polygon]]) -> None:
+    """Extend the coast to each bundled town that Natural Earth's error leaves in the sea."""
+    land = shapely.STRtree([polygon for pieces in countries.values() for polygon in pieces])
+    for town in load_towns():
+        point = shapely.Point(town.lon, town.lat)
+        if len(land.query(point, "intersects")) == 0:
+            nearest = land.geometries[land.nearest(point)]
+            reach = min(2 * nearest.distance(point) + TOWN_RADIUS_DEG, MAX_TOWN_REACH_DEG)
+            shore = nearest.intersection(point.buffer(reach))
+            town_area = point.buffer(TOWN_RADIUS_DEG, quad_segs=2)
+            countries[town.country].append(town_area.union(shore).convex_hull.simplify(0.001))
 
 
 def _join_arcs(arcs: list[NDArray[np.float64]], indices: list[int]) -> NDArray[np.float64]:

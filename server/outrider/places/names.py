@@ -11,12 +11,25 @@ _ALTERNATE_NAME_KEYS = (
 )
 # Letters that Unicode does not decompose.
 _LETTER_REPLACEMENTS = str.maketrans({"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d"})
+_UMLAUT_SPELLINGS = str.maketrans(
+    {"ä": "ae", "ö": "oe", "ü": "ue", "Ä": "Ae", "Ö": "Oe", "Ü": "Ue"}
+)
+_ABBREVIATIONS = {
+    **dict.fromkeys(["saint", "sainte", "ste", "sankt", "sint"], "st"),
+    **dict.fromkeys(["avenue", "avenida", "avinguda", "ave", "avda"], "av"),
+    **dict.fromkeys(["boulevard", "blvd", "bld", "bvd"], "bd"),
+    **dict.fromkeys(["mont", "mount", "monte"], "mt"),
+    "route": "rte",
+    "santa": "sta",
+}
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 _WORD = re.compile(r"\d+|[^\W\d_]+")
 
 
 def split_words(text: str) -> list[str]:
     """Return runs of letters and runs of digits, without case or accents: "D2564" has two."""
+    if text.isascii():
+        return _WORD.findall(text.lower())
     decomposed = unicodedata.normalize("NFKD", text).casefold()
     return _WORD.findall(_COMBINING_MARKS.sub("", decomposed).translate(_LETTER_REPLACEMENTS))
 
@@ -36,3 +49,16 @@ def get_road_number(tags: Tags) -> str:
 
 def get_alternate_names(tags: Tags) -> list[str]:
     return [name for key in _ALTERNATE_NAME_KEYS for name in get_name(tags, key).split(";") if name]
+
+
+def abbreviate_words(words: list[str]) -> list[str]:
+    """Map each spelling of a commonly abbreviated word to the same short form."""
+    return [_ABBREVIATIONS.get(word, word) for word in words]
+
+
+def list_search_names(names: list[str]) -> list[str]:
+    """Return `names` normalised, the first one first, with their abbreviated spellings."""
+    spellings = [names[0], names[0].translate(_UMLAUT_SPELLINGS), *names[1:]]
+    word_lists = [split_words(name) for name in dict.fromkeys(spellings)]
+    word_lists += map(abbreviate_words, word_lists.copy())
+    return list(dict.fromkeys(" ".join(words) for words in word_lists))

@@ -11,9 +11,6 @@ from osmium.osm import NODE, RELATION, WAY, Node, Relation, TagList, Way
 
 type Tags = TagList | dict[str, str]
 
-# A cut ring is closed with a straight line when that is at most this share of the ring's length.
-MAX_RING_GAP_SHARE = 0.35
-
 _wkb_factory = osmium.geom.WKBFactory()
 
 
@@ -59,10 +56,11 @@ def get_lines(way: Way) -> list[shapely.LineString]:
         return [shapely.LineString(run) for run in runs if len(set(run)) > 1]
 
 
-def assemble_area(
-    lines: list[shapely.LineString], max_gap_share: float = MAX_RING_GAP_SHARE
-) -> shapely.Geometry:
-    """Join `lines` into rings and return the area inside an odd number of them, maybe empty."""
+def assemble_area(lines: list[shapely.LineString], max_gap_share: float) -> shapely.Geometry:
+    """Join `lines` into rings and return the area inside an odd number of them, maybe empty.
+
+    An open ring is closed when its gap is at most `max_gap_share` of its length, or else dropped.
+    """
     rings = []
     for line in shapely.get_parts(shapely.line_merge(shapely.MultiLineString(lines))):
         points = shapely.get_coordinates(line)
@@ -74,6 +72,10 @@ def assemble_area(
 
 def is_country_boundary(tags: Tags) -> bool:
     return tags.get("boundary") == "administrative" and tags.get("admin_level") == "2"
+
+
+def is_tunnel(tags: Tags) -> bool:
+    return tags.get("tunnel") not in (None, "no", "building_passage")
 
 
 def _read_filtered_ways(extract_path: Path, way_filter: osmium.BaseFilter) -> Iterator[Way]:

@@ -5,7 +5,8 @@ from pydantic import Field, model_validator
 
 from outrider.schemas import Latitude, Longitude, RequestModel, ResponseModel
 
-MAX_QUERY_LENGTH = 200
+# Long enough for a pasted map link.
+MAX_QUERY_LENGTH = 500
 
 
 class PlaceKind(enum.StrEnum):

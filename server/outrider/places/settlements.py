@@ -33,6 +33,9 @@ class Settlement:
     population: int
     alternate_names: list[str]
 
+    def is_town(self) -> bool:
+        return self.place_type in ("city", "town", "village")
+
 
 def read_settlements(extract_path: Path) -> tuple[list[Settlement], list[Town]]:
     """Return the extract's settlements, and the bundled towns that are not among them.

@@ -7,6 +7,7 @@ from functools import cache
 from typing import NamedTuple
 
 import numpy as np
+import shapely
 from numpy.typing import ArrayLike, NDArray
 
 from outrider.data import DATA_DIRECTORY
@@ -46,19 +47,27 @@ class Town(NamedTuple):
 
 
 class TownIndex:
-    """Nearest-neighbour look-up on the sphere, over a non-empty list of towns."""
+    """Nearest-neighbour look-up over a non-empty list of towns."""
 
     def __init__(self, towns: Sequence[Town]) -> None:
         self._towns = towns
-        self._vectors = _to_unit_vectors([town.lat for town in towns], [town.lon for town in towns])
+        lats, lons = [town.lat for town in towns], [town.lon for town in towns]
+        self._tree = shapely.STRtree(shapely.points(lons, _to_mercator_deg(lats)))
 
     def find_nearest(self, lat: float, lon: float) -> Town:
-        return self._towns[int(np.argmax(_to_unit_vectors(lat, lon) @ self._vectors))]
+        return self._towns[self._tree.nearest(shapely.Point(lon, _to_mercator_deg(lat)))]
+
+    def list_nearby(self, lat: float, lon: float, radius_deg: float) -> list[Town]:
+        """Return the towns within `radius_deg` of longitude, the nearest first."""
+        point = shapely.Point(lon, _to_mercator_deg(lat))
+        indices = self._tree.query(point, "dwithin", radius_deg)
+        distances = shapely.distance(self._tree.geometries[indices], point)
+        return [self._towns[index] for index in indices[np.argsort(distances)]]
 
 
 def find_nearest_town(lat: float, lon: float) -> Town:
     """Return the nearest bundled town, at any distance."""
-    return _get_town_index().find_nearest(lat, lon)
+    return get_town_index().find_nearest(lat, lon)
 
 
 @cache
@@ -81,10 +90,10 @@ def load_towns() -> list[Town]:
 
 
 @cache
-def _get_town_index() -> TownIndex:
+def get_town_index() -> TownIndex:
     return TownIndex(load_towns())
 
 
-def _to_unit_vectors(lat: ArrayLike, lon: ArrayLike) -> NDArray[np.float64]:
-    phi, theta = np.radians(lat), np.radians(lon)
-    return np.array([np.cos(phi) * np.cos(theta), np.cos(phi) * np.sin(theta), np.sin(phi)])
+def _to_mercator_deg(lat: ArrayLike) -> NDArray[np.float64]:
+    """Stretch latitudes so that, locally, a degree is as long as one of longitude."""
+    return np.asarray(np.degrees(np.arcsinh(np.tan(np.radians(lat)))))

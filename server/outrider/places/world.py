@@ -36,3 +36,10 @@ def load_world() -> World:
             (arrays["border_offsets"],),
         )
         return World(shapely.STRtree(land), arrays["country_names"], shapely.STRtree(borders))
+
+
+def load_country_centres() -> list[tuple[str, float, float, float]]:
+    """Return the name, longitude, latitude and area of each country's mainland, largest first."""
+    with np.load(WORLD_PATH) as arrays:
+        rows = zip(arrays["centre_names"].tolist(), arrays["centres"].tolist(), strict=True)
+        return [(name, lon, lat, area_deg2) for name, (lon, lat, area_deg2) in rows]

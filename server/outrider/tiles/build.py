@@ -25,6 +25,10 @@ REQUIRED_KEYS = frozenset(
     {"aeroway", "boundary", "building", "highway", "landuse", "leisure", "man_made"}
     | {"mountain_pass", "natural", "place", "railway", "waterway"}
 )
+# A ring that the extract cuts is closed with a straight line of at most this share of its length.
+# Closing one bank of a river would turn a meander into a lake.
+MAX_GAP_SHARE = 0.35
+MAX_WATER_GAP_SHARE = 0.02
 # Bounds the memory that a layer takes before it is written.
 BATCH_SIZE = 200_000
 
@@ -32,12 +36,15 @@ BATCH_SIZE = 200_000
 def build_features(extract_path: Path, region_directory: Path) -> None:
     """Write the feature database of the sorted extract into `region_directory`."""
     with FEATURE_DATABASE.create(region_directory) as connection:
-        connection.execute("INSERT INTO build VALUES (?)", (uuid.uuid4().hex,))
         writer = _LayerWriter(connection)
         road_labels = RoadLabelSource()
         coastlines = _add_ways(extract_path, writer, road_labels)
         borders = _add_relations(extract_path, writer)
         writer.flush()
+        build_id = uuid.uuid4().hex
+        connection.execute(
+            "INSERT INTO build VALUES (?, ?, ?, ?, ?)", (build_id, *writer.extent.bounds)
+        )
         coast_zone = _write_coast(connection, project_geometries(coastlines))
         _write_borders(connection, project_geometries(borders), coast_zone)
         point_labels = read_point_labels(extract_path)
@@ -48,6 +55,7 @@ class _LayerWriter:
     """Collects shapes in degrees and writes them in batches."""
 
     def __init__(self, connection: sqlite3.Connection) -> None:
+        self.extent: shapely.Geometry = shapely.Polygon()
         self._connection = connection
         self._batches: dict[str, list[shapely.Geometry]] = defaultdict(list)
 
@@ -65,6 +73,9 @@ class _LayerWriter:
 
     def _write_batch(self, layer: str) -> None:
         shapes = project_geometries(self._batches.pop(layer))
+        if len(shapes) == 0:
+            return
+        self.extent = shapely.geometrycollections([self.extent, *shapes]).envelope
         if layer in AREA_MIN_ZOOMS:
             shapes = _to_valid_polygons(shapes)
         else:
@@ -82,7 +93,7 @@ def _add_ways(
         if len(way.nodes) > 3 and way.is_closed() and (layer := get_area_layer(tags)):
             lines = osm.get_lines(way)
             is_complete = len(lines) == 1 and lines[0].is_closed
-            writer.add_shapes(layer, lines if is_complete else [osm.assemble_area(lines)])
+            writer.add_shapes(layer, lines if is_complete else [_assemble_area(layer, lines)])
         elif layer := get_line_layer(tags):
             lines = osm.get_lines(way)
             writer.add_shapes(layer, lines)
@@ -99,10 +110,14 @@ def _add_relations(extract_path: Path, writer: _LayerWriter) -> list[shapely.Lin
         extract_path, lambda tags: osm.is_country_boundary(tags) or bool(get_area_layer(tags))
     ):
         if layer := get_area_layer(tags):
-            writer.add_shapes(layer, [osm.assemble_area(lines)])
+            writer.add_shapes(layer, [_assemble_area(layer, lines)])
         else:
             borders += lines
     return borders
+
+
+def _assemble_area(layer: str, lines: list[shapely.LineString]) -> shapely.Geometry:
+    return osm.assemble_area(lines, MAX_WATER_GAP_SHARE if layer == "water" else MAX_GAP_SHARE)
 
 
 def _to_valid_polygons(shapes: Geometries) -> Geometries:

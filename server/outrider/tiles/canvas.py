@@ -76,6 +76,14 @@ class Canvas:
             for dash in self._scale_points(dashes[is_near]).reshape(-1, 4).tolist():
                 self._draw.line(dash, _COLOR_INDICES[color], _to_samples(width_pt))
 
+    def draw_grid(self, color: str, spacing_pt: int, over_color: str) -> None:
+        """Draw hairlines where the canvas has `over_color`. Tile edges fall between two lines."""
+        samples = np.array(self._image)
+        spacing = spacing_pt * SAMPLES_PER_POINT
+        is_line = (np.arange(CANVAS_SIZE) + spacing // 2) % spacing < SAMPLES_PER_POINT
+        is_painted = (is_line[:, None] | is_line) & (samples == _COLOR_INDICES[over_color])
+        self._draw.bitmap((0, 0), Image.fromarray(is_painted), fill=_COLOR_INDICES[color])
+
     def to_image(self, style: MapStyle) -> Image.Image:
         colors = [ImageColor.getrgb(get_color(style, name)) for name in COLORS]
         self._image.putpalette([channel for color in colors for channel in color])

@@ -6,8 +6,9 @@ FEATURE_DATABASE = RegionDatabase(
     file_name="features.sqlite",
     format_version=1,
     schema="""
-        -- One row: a random id, which tells this build's tiles from another's in the cache.
-        CREATE TABLE build (id TEXT);
+        -- One row: a random id, which tells this build's tiles from another's in the cache,
+        -- and the bounds of the features in map units, which are null when there are none.
+        CREATE TABLE build (id TEXT, min_x REAL, min_y REAL, max_x REAL, max_y REAL);
 
         -- `shapes` is a geometry collection in map units, as zlib-compressed WKB.
         CREATE TABLE features (zoom INTEGER, x INTEGER, y INTEGER, layer TEXT, shapes BLOB);

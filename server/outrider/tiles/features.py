@@ -7,16 +7,17 @@ from collections.abc import Iterator
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
 from outrider.places.world import Geometries
 from outrider.tiles.layers import AREA_MIN_ZOOMS, MIN_ZOOMS
-from outrider.tiles.projection import MAX_ZOOM, Bounds, Tile, get_units_per_point
+from outrider.tiles.projection import MAX_ZOOM, Bounds, Points, Tile, get_units_per_point
 
 # Stored zoom: the highest zoom that is drawn from it.
 STORED_ZOOMS = {6: 6, 7: 7, 8: 8, 9: 9, 10: 10, 11: 11, 12: 13, 14: MAX_ZOOM}
 STORED_MARGIN_PT = 5
 SIMPLIFICATION_TOLERANCE_PT = 0.3
-MIN_AREA_PT2 = 3
+MIN_AREA_PT2 = 6
 # Rounding to a binary fraction of a map unit leaves zero bytes, which compress well.
 COORDINATE_STEP = 1 / 32
 
@@ -54,17 +55,22 @@ def read_features(connection: sqlite3.Connection, tile: Tile) -> dict[str, Geome
 
 def select_shapes(shapes: Geometries, bounds: Bounds) -> Geometries:
     """Return the shapes whose bounding box meets `bounds`."""
-    boxes = shapely.bounds(shapes)
-    return shapes[np.all((boxes[:, :2] <= bounds[2:]) & (boxes[:, 2:] >= bounds[:2]), axis=1)]
+    return shapes[_meets_bounds(shapely.bounds(shapes), bounds)]
 
 
 def clip_shapes(shapes: Geometries, bounds: Bounds) -> Geometries:
     """Return the single-part pieces of valid `shapes` inside `bounds`."""
-    shapes = select_shapes(shapes, bounds)
     boxes = shapely.bounds(shapes)
-    is_inside = np.all((boxes[:, :2] >= bounds[:2]) & (boxes[:, 2:] <= bounds[2:]), axis=1)
-    pieces = shapely.get_parts(shapely.clip_by_rect(shapes[~is_inside], *bounds))
+    is_inside = ((boxes[:, :2] >= bounds[:2]) & (boxes[:, 2:] <= bounds[2:])).all(axis=1)
+    crossing = shapes[_meets_bounds(boxes, bounds) & ~is_inside]
+    if len(crossing) == 0:
+        return shapes[is_inside]
+    pieces = shapely.get_parts(shapely.clip_by_rect(crossing, *bounds))
     return np.concatenate([shapes[is_inside], pieces])
+
+
+def _meets_bounds(boxes: Points, bounds: Bounds) -> NDArray[np.bool_]:
+    return np.asarray(((boxes[:, :2] <= bounds[2:]) & (boxes[:, 2:] >= bounds[:2])).all(axis=1))
 
 
 def _generalize_shapes(shapes: Geometries, layer: str, zoom: int) -> Geometries:

@@ -12,7 +12,7 @@ from outrider.tiles.labels import (
     Label,
     LabelKind,
     get_advances_em,
-    get_size_px,
+    get_size_pt,
     load_font,
 )
 from outrider.tiles.projection import (
@@ -38,7 +38,7 @@ def draw_labels(image: Image.Image, labels: list[Label], tile: Tile, style: MapS
     plates = Image.new("L", (MASK_SIZE_PX,) * 2)
     origin_px = np.array([tile.x, tile.y]) * TILE_SIZE_PX - MASK_MARGIN_PX
     for label in labels:
-        size_px = get_size_px(label.kind, tile.zoom)
+        size_px = get_size_pt(label.kind, tile.zoom) * PIXELS_PER_POINT
         path = label.path / get_units_per_point(tile.zoom) * PIXELS_PER_POINT - origin_px
         reach_px = len(label.text) * size_px if len(path) == 1 else 0
         if _touches_mask(path, size_px + reach_px):

@@ -7,11 +7,13 @@ import shapely
 from numpy.typing import NDArray
 
 from outrider.places.world import Geometries
-from outrider.tiles.labels import TEXT_STYLES, Label, LabelKind, get_advances_em
+from outrider.tiles.labels import Label, LabelKind, estimate_width_em, get_size_pt
 from outrider.tiles.projection import MAX_ZOOM, get_units_per_point
 
-# Distances between the centre lines of two labels.
+# Distances between the centre lines of two labels. Overviews, which have no roads, are denser.
 POINT_CLEARANCE_PT = 30
+OVERVIEW_CLEARANCE_PT = 15
+OVERVIEW_MAX_ZOOM = 6
 ROAD_CLEARANCE_PT = 18
 # The distance between the centres of two labels of the same road.
 REPEAT_DISTANCE_PT = 280
@@ -33,7 +35,8 @@ def place_labels(points: list[Label], roads_by_zoom: dict[int, list[Label]]) -> 
         if len(pending) == 0 and not roads:
             continue
         lines = horizontal.get_centre_lines(zoom)
-        clearance = POINT_CLEARANCE_PT * get_units_per_point(zoom)
+        clearance_pt = OVERVIEW_CLEARANCE_PT if zoom <= OVERVIEW_MAX_ZOOM else POINT_CLEARANCE_PT
+        clearance = clearance_pt * get_units_per_point(zoom)
         placed = pending[_select_clear(lines[pending], lines[is_visible & is_placed], clearance)]
         is_placed[placed] = True
         yield from (points[index]._replace(min_zoom=zoom) for index in placed)
@@ -44,15 +47,14 @@ def place_labels(points: list[Label], roads_by_zoom: dict[int, list[Label]]) -> 
 class _HorizontalLabels:
     def __init__(self, labels: list[Label]) -> None:
         self._centres = np.array([label.path[0] for label in labels]).reshape(-1, 2)
-        self._widths_em = np.array([sum(get_advances_em(item.kind, item.text)) for item in labels])
-        self._kinds = np.array([label.kind for label in labels], dtype=str)
+        self._widths_em = np.array([estimate_width_em(item.kind, item.text) for item in labels])
+        kind_indices = {kind: index for index, kind in enumerate(LabelKind)}
+        self._kind_indices = np.array([kind_indices[label.kind] for label in labels], dtype=int)
 
     def get_centre_lines(self, zoom: int) -> Geometries:
-        half_widths = np.zeros_like(self._centres)
-        for kind, style in TEXT_STYLES.items():
-            is_kind = self._kinds == kind
-            size = style.get_size_pt(zoom) * get_units_per_point(zoom)
-            half_widths[is_kind, 0] = self._widths_em[is_kind] * size / 2
+        sizes_pt = np.array([get_size_pt(kind, zoom) for kind in LabelKind])[self._kind_indices]
+        widths = self._widths_em * sizes_pt * get_units_per_point(zoom)
+        half_widths = np.outer(widths / 2, [1, 0])
         ends = np.stack([self._centres - half_widths, self._centres + half_widths], axis=1)
         return np.asarray(shapely.linestrings(ends))
 

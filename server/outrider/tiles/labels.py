@@ -14,7 +14,7 @@ import numpy as np
 from PIL import ImageFont
 
 from outrider.data import DATA_DIRECTORY
-from outrider.tiles.projection import PIXELS_PER_POINT, Points, Tile, get_tile_at
+from outrider.tiles.projection import Points, Tile, get_tile_at
 
 MAX_TEXT_LENGTH = 40
 # No part of a label is farther than this from its centre.
@@ -47,9 +47,6 @@ class TextStyle(NamedTuple):
     sizes_pt: dict[int, float]  # By zoom.
     tracking_em: float = 0
 
-    def get_size_pt(self, zoom: int) -> float:
-        return float(np.interp(zoom, list(self.sizes_pt), list(self.sizes_pt.values())))
-
 
 TEXT_STYLES = {
     LabelKind.COUNTRY: TextStyle("700Bold", "district_label", {3: 9.5, 6: 12}, 0.12),
@@ -77,8 +74,17 @@ def get_advances_em(kind: LabelKind, text: str) -> list[float]:
     ]
 
 
-def get_size_px(kind: LabelKind, zoom: int) -> float:
-    return TEXT_STYLES[kind].get_size_pt(zoom) * PIXELS_PER_POINT
+def estimate_width_em(kind: LabelKind, text: str) -> float:
+    """Return the width without kerning, which is quicker to measure and slightly too large."""
+    style = TEXT_STYLES[kind]
+    advances = (_measure_advance_em(style.font_name, character) for character in text)
+    return sum(advances) + style.tracking_em * len(text)
+
+
+@cache
+def get_size_pt(kind: LabelKind, zoom: int) -> float:
+    sizes = TEXT_STYLES[kind].sizes_pt
+    return float(np.interp(zoom, list(sizes), list(sizes.values())))
 
 
 def write_labels(connection: sqlite3.Connection, labels: Iterable[Label]) -> None:

@@ -1,6 +1,6 @@
 """Assigns OpenStreetMap objects to map layers, and sets the zoom at which each layer appears."""
 
-from outrider.places.osm import Tags
+from outrider.places.osm import Tags, is_tunnel
 
 # From the least to the most important, which is the drawing order.
 ROAD_MIN_ZOOMS = {
@@ -89,12 +89,11 @@ def get_area_layer(tags: Tags) -> str | None:
 
 def get_line_layer(tags: Tags) -> str | None:
     road = _HIGHWAY_LAYERS.get(tags.get("highway") or "")
-    is_tunnel = _is_set(tags, "tunnel") and tags.get("tunnel") != "building_passage"
     if road is None:
-        return None if is_tunnel else _find_layer(tags, _LINE_LAYERS)
+        return None if is_tunnel(tags) else _find_layer(tags, _LINE_LAYERS)
     if tags.get("area") == "yes" or tags.get("footway") in ("sidewalk", "crossing"):
         return None
-    if is_tunnel:
+    if is_tunnel(tags):
         return f"{road}_tunnel" if road in THROUGH_ROAD_CLASSES else None
     return f"{road}_bridge" if road in ROAD_MIN_ZOOMS and _is_set(tags, "bridge") else road
 

@@ -5,14 +5,13 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import NamedTuple
 
-import numpy as np
 import shapely
 
 from outrider.places.names import get_name
 from outrider.places.osm import read_nodes
 from outrider.places.settlements import DISTRICT_TYPES, Settlement, read_settlements
 from outrider.places.towns import Town
-from outrider.places.world import load_world
+from outrider.places.world import load_country_centres
 from outrider.tiles.labels import MAX_TEXT_LENGTH, Label, LabelKind
 from outrider.tiles.projection import MAX_ZOOM, project_points
 
@@ -80,16 +79,8 @@ def _describe_settlement(place: Settlement | Town) -> _Candidate:
 
 
 def _list_countries() -> Iterator[_Candidate]:
-    world = load_world()
-    mainlands = {}
-    for name in np.unique(world.country_names).tolist():
-        pieces = shapely.simplify(world.land.geometries[world.country_names == name], 0.05)
-        outline = shapely.union_all(shapely.buffer(pieces, 0.01, quad_segs=1))
-        mainlands[name] = max(shapely.get_parts(outline), key=shapely.area)
-    for name, mainland in sorted(mainlands.items(), key=lambda item: -item[1].area):
-        zooms = [zoom for minimum, zoom in COUNTRY_MIN_ZOOMS.items() if mainland.area >= minimum]
-        if zooms:
-            lon, lat = shapely.get_coordinates(shapely.maximum_inscribed_circle(mainland, 0.1))[0]
+    for name, lon, lat, area_deg2 in load_country_centres():
+        if zooms := [zoom for minimum, zoom in COUNTRY_MIN_ZOOMS.items() if area_deg2 >= minimum]:
             yield _Candidate(LabelKind.COUNTRY, name.upper(), zooms[0], lon, lat, COUNTRY_MAX_ZOOM)
 
 

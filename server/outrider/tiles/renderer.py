@@ -2,6 +2,7 @@
 
 import sqlite3
 from collections import defaultdict
+from itertools import product
 
 import numpy as np
 import shapely
@@ -13,26 +14,57 @@ from outrider.tiles.features import read_features
 from outrider.tiles.label_drawing import draw_labels
 from outrider.tiles.labels import read_labels
 from outrider.tiles.layers import ROAD_CLASSES, THROUGH_ROAD_CLASSES
-from outrider.tiles.projection import Tile
+from outrider.tiles.projection import TILE_SIZE_PX, Tile
 from outrider.tiles.style import MapStyle, get_width
 from outrider.tiles.world import load_projected_world
 
+LAND_COVER_LAYERS = ("built_up", "scrub", "forest", "park", "beach")
+# Land cover fades out over this many map units, so that a region does not end in a straight cut.
+EDGE_FADE_WIDTH = 1_400
+# Land without data gets a grid, against which a rider's movement still shows.
+GRID_MIN_ZOOM = 14
+GRID_SPACING_PT = 32
 BUILDING_OUTLINE_MIN_ZOOM = 16
+CASING_MIN_ZOOM = 11
 # Below this zoom, bridges and tunnels are too short to read and are drawn as plain road.
 STRUCTURE_MIN_ZOOM = 13
+ALL_STRUCTURES = ["", "_bridge", "_tunnel"]
 MAX_TUNNEL_WIDTH_PT = 2.5
+
+NO_SHAPES = np.empty(0, dtype=object)
 
 type Layers = dict[str, Geometries]
 
 
 def render_tile(tile: Tile, style: MapStyle, connection: sqlite3.Connection | None) -> Image.Image:
     """Without a feature database, the tile shows only land, sea and borders."""
-    layers: Layers = defaultdict(lambda: np.empty(0, dtype=object))
-    if connection:
-        layers.update(read_features(connection, tile))
+    if connection is None:
+        return _draw_shapes(tile, {}).to_image(style)
+    features = read_features(connection, tile)
+    image = _draw_shapes(tile, features).to_image(style)
+    if features.keys() & LAND_COVER_LAYERS and (fade := _create_edge_fade(tile, connection)):
+        without_cover = features | dict.fromkeys(LAND_COVER_LAYERS, NO_SHAPES)
+        image.paste(_draw_shapes(tile, without_cover).to_image(style), mask=fade)
+    draw_labels(image, read_labels(connection, tile), tile, style)
+    return image
+
+
+def _create_edge_fade(tile: Tile, connection: sqlite3.Connection) -> Image.Image | None:
+    """Return a mask that is opaque at the region's bounds and clear inside, unless all clear."""
+    bounds = connection.execute("SELECT min_x, min_y, max_x, max_y FROM build").fetchone()
+    left, top, right, bottom = tile.get_bounds()
+    xs, ys = np.linspace(left, right, TILE_SIZE_PX), np.linspace(top, bottom, TILE_SIZE_PX)
+    column_share = np.clip(np.minimum(xs - bounds[0], bounds[2] - xs) / EDGE_FADE_WIDTH, 0, 1)
+    row_share = np.clip(np.minimum(ys - bounds[1], bounds[3] - ys) / EDGE_FADE_WIDTH, 0, 1)
+    if column_share.min() == row_share.min() == 1:
+        return None
+    return Image.fromarray((255 - 255 * np.outer(row_share, column_share)).astype(np.uint8))
+
+
+def _draw_shapes(tile: Tile, features: Layers) -> Canvas:
+    layers = defaultdict(lambda: NO_SHAPES, features)
     world = load_projected_world()
     extent = shapely.box(*tile.get_bounds(CLIP_MARGIN_PT))
-
     canvas = Canvas(tile, background="sea")
     canvas.fill_polygons(world.land.geometries[world.land.query(extent)], "land")
     _draw_ground(canvas, layers)
@@ -40,16 +72,14 @@ def render_tile(tile: Tile, style: MapStyle, connection: sqlite3.Connection | No
     _draw_sea(canvas, layers)
     _draw_structures(canvas, layers)
     _draw_roads(canvas, layers)
-
-    image = canvas.to_image(style)
-    if connection:
-        draw_labels(image, read_labels(connection, tile), tile, style)
-    return image
+    if tile.zoom >= GRID_MIN_ZOOM and features.keys() <= {"border_zone", "coast_zone", "sea"}:
+        canvas.draw_grid("grid", GRID_SPACING_PT, over_color="land")
+    return canvas
 
 
 def _draw_ground(canvas: Canvas, layers: Layers) -> None:
     canvas.fill_polygons(layers["coast_zone"], "land")
-    for layer in ("built_up", "scrub", "forest", "park", "beach"):
+    for layer in LAND_COVER_LAYERS:
         canvas.fill_polygons(layers[layer], layer)
     for layer in ("stream", "river"):
         canvas.stroke_lines(layers[layer], "sea", get_width(layer, canvas.zoom))
@@ -83,8 +113,14 @@ def _draw_structures(canvas: Canvas, layers: Layers) -> None:
 
 
 def _draw_roads(canvas: Canvas, layers: Layers) -> None:
+    if canvas.zoom < CASING_MIN_ZOOM:
+        for road, suffix in product(THROUGH_ROAD_CLASSES, ALL_STRUCTURES):
+            canvas.stroke_lines(
+                layers[road + suffix], "overview_road", get_width(road, canvas.zoom)
+            )
+        return
     if canvas.zoom < STRUCTURE_MIN_ZOOM:
-        _draw_cased_roads(canvas, layers, ["", "_bridge", "_tunnel"], has_casing_caps=True)
+        _draw_cased_roads(canvas, layers, ALL_STRUCTURES, has_casing_caps=True)
         return
     for road in THROUGH_ROAD_CLASSES:
         width = min(get_width(road, canvas.zoom) / 2, MAX_TUNNEL_WIDTH_PT)

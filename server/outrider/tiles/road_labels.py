@@ -9,7 +9,7 @@ import shapely
 
 from outrider.places.names import get_name, get_road_number
 from outrider.places.osm import Tags
-from outrider.tiles.labels import MAX_TEXT_LENGTH, TEXT_STYLES, Label, LabelKind, get_advances_em
+from outrider.tiles.labels import MAX_TEXT_LENGTH, Label, LabelKind, estimate_width_em, get_size_pt
 from outrider.tiles.projection import MAX_ZOOM, Points, get_units_per_point, project_points
 
 # Road class: the first zoom with its label. The most important class is first.
@@ -21,13 +21,15 @@ NAME_MIN_ZOOMS = {
     "minor": 16,
     "service": 17,
 }
-NUMBER_MIN_ZOOMS = {"motorway": 9, "primary": 11, "secondary": 13}
+NUMBER_MIN_ZOOMS = {"motorway": 9, "primary": 11, "secondary": 14}
 NUMBER_MAX_ZOOM = 14
 MAX_NUMBER_LENGTH = 8
 # Higher zooms show the labels of this one.
 LAST_PLACED_ZOOM = 18
 
-CANDIDATE_SPACING_PT = 90
+# Roads look straighter at high zooms, where fewer candidates are enough.
+CANDIDATE_SPACING_PT = 80
+MIN_CANDIDATE_SPACING = 150  # In map units.
 PATH_POINT_COUNT = 9
 MAX_CORNER_RAD = np.radians(24)
 MAX_TOTAL_TURN_RAD = np.radians(65)
@@ -67,7 +69,7 @@ class RoadLabelSource:
 
 def _propose_labels(kind: LabelKind, road_class: str, text: str, line: Points) -> Iterator[Label]:
     offsets = np.concatenate([[0], np.cumsum(np.hypot(*np.diff(line, axis=0).T))])
-    width_em = sum(get_advances_em(kind, text))
+    width_em = estimate_width_em(kind, text)
     zooms = (
         range(NAME_MIN_ZOOMS[road_class], LAST_PLACED_ZOOM + 1)
         if kind is LabelKind.ROAD
@@ -75,10 +77,11 @@ def _propose_labels(kind: LabelKind, road_class: str, text: str, line: Points) -
     )
     for zoom in zooms:
         units_per_point = get_units_per_point(zoom)
-        width = (width_em + 1) * TEXT_STYLES[kind].get_size_pt(zoom) * units_per_point
+        width = (width_em + 1) * get_size_pt(kind, zoom) * units_per_point
         if offsets[-1] < width:
             continue
-        paths = _sample_paths(line, offsets, width, CANDIDATE_SPACING_PT * units_per_point)
+        spacing = max(CANDIDATE_SPACING_PT * units_per_point, MIN_CANDIDATE_SPACING)
+        paths = _sample_paths(line, offsets, width, spacing)
         paths = (
             _select_legible(paths) if kind is LabelKind.ROAD else paths[:, [PATH_POINT_COUNT // 2]]
         )
