@@ -13,6 +13,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
+    viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/Paris",
     screenshot: "only-on-failure",

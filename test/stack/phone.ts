@@ -6,8 +6,6 @@ import type { ScenarioName } from "@/dev/simulator/simulator";
 
 import { createEmail, getStack, receiveCode } from "./stack";
 
-export const PHONE_SIZE = { width: 390, height: 844 };
-
 export const SAMPLE_RIDER = { display_name: "Camille Roux", phone_e164: "+33639981248" };
 export const SAMPLE_CONTACT = { name: "Léa Moreau", phone_e164: "+33639984107" };
 
@@ -20,6 +18,8 @@ export async function openApp(page: Page, state: Partial<SavedState> = {}) {
     },
     [SAVED_STATE_KEY, JSON.stringify({ apiUrl, mailUrl, ...state })] as const,
   );
+  // A development bundle opens Metro's reload sockets. They stay open here and carry nothing.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
   await page.goto(appUrl);
 }
 
