@@ -5,9 +5,12 @@ import os
 from pathlib import Path
 
 from outrider.config import Settings
+from outrider.geodata.bundled import get_build_hash
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 VAR_DIRECTORY = SERVER_DIRECTORY / "var"
+# The hash changes with the build code, so an outdated region is never reused.
+BUNDLED_REGION_DIRECTORY = VAR_DIRECTORY / "regions" / f"riviera-{get_build_hash()}"
 # With no host, libpq connects through the local socket as the operating system's user.
 DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///outrider_dev"
 REDIS_URL = os.environ.get("REDIS_URL") or "redis://localhost:6379/0"
@@ -24,7 +27,7 @@ def create_dev_settings(**overrides: object) -> Settings:
         "redis_prefix": "outrider-dev",
         "secret_key": "development-only-secret-key-0123456789",
         "public_url": os.environ.get("PUBLIC_URL") or "http://localhost:8000",
-        "geodata_dir": os.environ.get("GEODATA_DIR") or VAR_DIRECTORY / "region",
+        "geodata_dir": os.environ.get("GEODATA_DIR") or BUNDLED_REGION_DIRECTORY,
         "tile_cache_dir": VAR_DIRECTORY / "tiles",
         "mail_server": "127.0.0.1",
         "mail_port": 1025,

@@ -20,7 +20,7 @@ from dev.services import (
     ensure_database,
     migrate_database,
 )
-from dev.settings import RELAXED_RATE_LIMITS, VAR_DIRECTORY, create_dev_settings
+from dev.settings import BUNDLED_REGION_DIRECTORY, RELAXED_RATE_LIMITS, create_dev_settings
 from outrider.app import create_app
 from outrider.auth.schemas import normalize_email
 from outrider.config import Settings
@@ -79,8 +79,8 @@ def run_stack(
         settings = create_dev_settings(**overrides)
         ensure_database(settings.database_url)
         check_redis(settings.redis_url)
-        if settings.geodata_dir == VAR_DIRECTORY / "region":
-            ensure_bundled_region(VAR_DIRECTORY / "region")
+        if settings.geodata_dir == BUNDLED_REGION_DIRECTORY:
+            ensure_bundled_region(BUNDLED_REGION_DIRECTORY)
 
         app = create_app(settings)
         stack.enter_context(app.app_context())

@@ -34,6 +34,9 @@ def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(RedactingFormatter(LOG_FORMAT))
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    # gunicorn has its own handlers, which log an exception raised while a response is streamed.
+    for gunicorn_handler in logging.getLogger("gunicorn.error").handlers:
+        gunicorn_handler.setFormatter(handler.formatter)
     # At INFO, Flask-Limiter logs the client address of each refused request.
     logging.getLogger("flask-limiter").setLevel(logging.WARNING)
 

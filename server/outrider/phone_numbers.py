@@ -23,6 +23,9 @@ def parse_phone_number(text: str, country: str | None) -> str | None:
     result = phonenumbers.is_possible_number_with_reason(number)
     if result != phonenumbers.ValidationResult.IS_POSSIBLE or number.extension:
         return None
+    # With a digit missing, the trunk prefix 0 is kept and makes up the length.
+    if number.italian_leading_zero and not phonenumbers.is_valid_number(number):
+        return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 

@@ -10,6 +10,8 @@ from outrider.community.models import CommunityRide
 from outrider.contacts.models import Contact
 from outrider.database import db
 from outrider.geometry import METRES_PER_DEGREE, encode_polyline
+from outrider.incidents.schemas import IncidentCreate
+from outrider.incidents.service import create_incident
 from outrider.riders.models import Rider
 from outrider.schemas import RouteMode
 from outrider.support.models import SupportMessage
@@ -108,3 +110,11 @@ def create_community_ride(author, **columns):
 def create_support_message(rider, **columns):
     defaults = {"subject": "Intercom", "body": "The warnings are quiet."}
     return save_row(SupportMessage(rider_id=rider.id, **defaults | columns))
+
+
+def report_crash(rider, trip, elapsed_s=60):
+    """Create an incident as the phone does. After 60 s its countdown is over."""
+    report = IncidentCreate(
+        trip_id=trip.id, lat=43.75, lon=7.41, accuracy_m=8, peak_g=6, elapsed_s=elapsed_s
+    )
+    return create_incident(rider, uuid4(), report)

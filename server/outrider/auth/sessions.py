@@ -64,7 +64,7 @@ def delete_expired_sessions() -> None:
 
 def issue_token(session_id: UUID, expires_at: datetime) -> SessionSchema:
     claims = {"sid": str(session_id), "aud": TOKEN_AUDIENCE, "exp": expires_at}
-    token = jwt.encode(claims, get_settings().secret_key, TOKEN_ALGORITHM)
+    token = jwt.encode(claims, get_signing_key(), TOKEN_ALGORITHM)
     return SessionSchema(token=token, expires_at=expires_at)
 
 
@@ -72,7 +72,7 @@ def decode_session_id(token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            get_settings().secret_key,
+            get_signing_key(),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
             options={"require": ["exp", "sid"]},
@@ -80,3 +80,7 @@ def decode_session_id(token: str) -> UUID:
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise UnauthorizedError from None
     return UUID(claims["sid"])
+
+
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key, TOKEN_ALGORITHM)

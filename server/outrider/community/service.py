@@ -1,5 +1,6 @@
 """Publishes, edits and deletes community rides, and routes along them."""
 
+from statistics import mode
 from uuid import UUID
 
 from outrider.community.models import CommunityRide
@@ -31,6 +32,7 @@ from outrider.trips.track_points import load_track
 
 HIDDEN_END_LENGTH_M = 500
 MIN_RIDE_LENGTH_M = 500
+REGION_SAMPLE_COUNT = 9
 
 
 def preview_ride(rider: Rider, trip_id: UUID) -> CommunityRidePreview:
@@ -54,7 +56,7 @@ def preview_ride(rider: Rider, trip_id: UUID) -> CommunityRidePreview:
         duration_s=route.duration_s,
         bend_score=route.bend_score,
         bends=route.bends,
-        region=find_nearest_town(*line[len(line) // 2]).region,
+        region=find_main_region(line),
     )
 
 
@@ -98,3 +100,9 @@ def plan_ride_route(rider: Rider, ride_id: UUID, query: CommunityRouteQuery) -> 
 def strip_line_ends(line: list[LatLon]) -> list[LatLon]:
     without_start = drop_line_start(line, HIDDEN_END_LENGTH_M)
     return drop_line_start(without_start[::-1], HIDDEN_END_LENGTH_M)[::-1]
+
+
+def find_main_region(line: list[LatLon]) -> str:
+    """Return the region in which most of `line` lies."""
+    samples = line[:: max(len(line) // REGION_SAMPLE_COUNT, 1)]
+    return mode(find_nearest_town(*position).region for position in samples)

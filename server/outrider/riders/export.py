@@ -101,5 +101,5 @@ def export_trip(trip: Trip) -> ExportedTrip:
         .order_by(TrackPoint.t)
     )
     fields = dict(TripSchema.model_validate(trip))
-    fields.update(points=points.all(), share_messages=list_share_messages(trip.id))
+    fields.update(points=points.mappings().all(), share_messages=list_share_messages(trip.id))
     return ExportedTrip.model_validate(fields)

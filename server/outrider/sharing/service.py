@@ -81,7 +81,7 @@ def publish_share_position(trip: Trip, position: SharedPosition) -> None:
 
 
 def publish_share_update(trip: Trip) -> None:
-    """Tell open contact pages that the trip or its incident has a new status."""
+    """Tell open contact pages the current status of the trip."""
     if trip.share_token:
         publish_share_status(trip.share_token, get_share_status(trip, find_alert_incident(trip)))
 
