@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,10 +7,10 @@ import { Checkbox } from "@/components/ui/Checkbox";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useAction } from "@/components/ui/use-action";
+import { useContacts } from "@/features/contacts/use-contacts";
 import { ShareMessageList } from "@/features/sharing/ShareMessageList";
 import { useContactSelection } from "@/features/sharing/use-contact-selection";
 import { useIsSharingEnabled } from "@/features/sharing/use-is-sharing-enabled";
-import { getContactsQuery } from "@/lib/api/queries";
 import { useServices } from "@/lib/services-context";
 import { spacing } from "@/lib/theme";
 import { formatEndText } from "@/lib/trip/text-messages";
@@ -19,9 +18,9 @@ import type { TripSummary } from "@/lib/trip/types";
 
 /** Offers the arrival message, then shows its status. Every state can finish the ride. */
 export function ArrivalMessageForm({ summary }: { summary: TripSummary }): ReactElement {
-  const { api, trip } = useServices();
+  const { trip } = useServices();
   const isSharingEnabled = useIsSharingEnabled();
-  const { data: contacts = [] } = useQuery(getContactsQuery(api));
+  const { data: contacts = [] } = useContacts();
   const followerIds = summary.shareMessages.map((message) => message.contact.id);
   const selection = useContactSelection(contacts, (contact) =>
     followerIds.length > 0 ? followerIds.includes(contact.id) : contact.share_enabled,

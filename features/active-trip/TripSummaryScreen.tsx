@@ -31,13 +31,20 @@ export function TripSummaryScreen(): ReactElement | null {
 function EndSheet({ summary }: { summary: TripSummary }): ReactElement {
   const { trip } = useServices();
   const padding = useScreenPadding();
-  const [sheetTop, setSheetTop] = useState<number | null>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const minSheetTop = padding.top + MIN_MAP_HEIGHT;
   const mapInsets = { topInset: padding.top, bottomInset: PANEL_OVERLAP };
   useBackButton(trip.dismissSummary);
 
   return (
     <View style={styles.screen}>
-      <View style={{ height: sheetTop === null ? "50%" : sheetTop + PANEL_OVERLAP }}>
+      {/* The map ends under the sheet's handle. */}
+      <View
+        style={[
+          styles.map,
+          { minHeight: minSheetTop + PANEL_OVERLAP, marginBottom: contentHeight },
+        ]}
+      >
         {summary.trail.length > 0 ? (
           <RouteMap points={summary.trail} {...mapInsets} />
         ) : (
@@ -49,13 +56,15 @@ function EndSheet({ summary }: { summary: TripSummary }): ReactElement {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={padding.top + MIN_MAP_HEIGHT}
+        topInset={minSheetTop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onChange={(_index, position) => setSheetTop(padding.top + MIN_MAP_HEIGHT + position)}
       >
         <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: padding.bottom }]}>
+          <View
+            style={[styles.content, { paddingBottom: padding.bottom }]}
+            onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+          >
             <SummaryFigures summary={summary} />
             <ArrivalMessageForm summary={summary} />
           </View>
@@ -100,6 +109,7 @@ function SummaryFigures({ summary }: { summary: TripSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
+  map: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   heading: { gap: spacing.sm },
 });

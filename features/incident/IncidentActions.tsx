@@ -21,7 +21,7 @@ const CANCEL_TEXTS = {
     cancelLabel: "Keep the alert",
   },
   rescue: {
-    label: "I don’t need help",
+    label: "I’m safe now",
     title: "Tell the desk you’re OK?",
     message: "Rescue has already been sent, and may still arrive.",
     confirmLabel: "Yes, I’m OK",

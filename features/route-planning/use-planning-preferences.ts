@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 
+import { routeModeSchema } from "@/lib/api/stored-schemas";
 import type { Place, RouteMode } from "@/lib/api/types";
 import { useAdapters } from "@/lib/services-context";
 import { createStoredValue } from "@/lib/storage/stored-value";
@@ -9,7 +10,7 @@ const STORAGE_KEY = "planning-preferences";
 const MAX_RECENT_COUNT = 8;
 
 const preferencesSchema = z.object({
-  mode: z.enum(["fast", "fun", "compromise"]),
+  mode: routeModeSchema,
   recentPlaces: z.array(
     z.object({
       name: z.string(),

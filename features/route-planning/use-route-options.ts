@@ -40,10 +40,10 @@ async function fetchPlans(
 }
 
 async function fetchCommunityPlan(api: ApiClient, from: string, id: string): Promise<TripPlan> {
-  const path = { id };
+  const path = { ride_id: id };
   const [ride, route] = await Promise.all([
-    getData(api.GET("/community-rides/{id}", { params: { path } })),
-    getData(api.GET("/community-rides/{id}/route", { params: { path, query: { from } } })),
+    getData(api.GET("/community-rides/{ride_id}", { params: { path } })),
+    getData(api.GET("/community-rides/{ride_id}/route", { params: { path, query: { from } } })),
   ]);
   const destination = { ...decodePolyline(route.polyline).at(-1)!, name: ride.title };
   return { mode: ride.route_mode, destination, route, communityRideId: id };

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
-import { getContactsQuery } from "@/lib/api/queries";
+import { useContacts } from "@/features/contacts/use-contacts";
 import type { Contact } from "@/lib/api/types";
 import { useServices } from "@/lib/services-context";
 import { colors, spacing } from "@/lib/theme";
@@ -32,12 +31,7 @@ interface ShareLinkFormProps extends PropsWithChildren {
 /** Who gets the live link, and the text that carries it. `children` are further buttons. */
 export function ShareLinkForm(props: ShareLinkFormProps): ReactElement {
   const { plan, excludedContactIds = [], isSending, size, onSend, onClose, children } = props;
-  const {
-    data: contacts,
-    isPending,
-    isError,
-    refetch,
-  } = useQuery(getContactsQuery(useServices().api));
+  const { data: contacts, isPending, isError, refetch } = useContacts();
   const selection = useContactSelection(
     contacts?.filter((contact) => !excludedContactIds.includes(contact.id)) ?? [],
   );

@@ -1,9 +1,6 @@
-import { useQuery } from "@tanstack/react-query";
-
-import { getRiderQuery } from "@/lib/api/queries";
-import { useServices } from "@/lib/services-context";
+import { useRider } from "@/features/profile/use-rider";
 
 /** The Profile's sharing toggle. While it is off, no screen offers a link. */
 export function useIsSharingEnabled(): boolean {
-  return useQuery(getRiderQuery(useServices().api)).data?.share_default ?? false;
+  return useRider()?.share_default ?? false;
 }
