@@ -39,6 +39,11 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="(tabs)" options={PHASE_ENTRY_OPTIONS} />
           <Stack.Screen name="search" />
           <Stack.Screen name="route-preview" />
+          <Stack.Screen name="rides/publish" />
+          <Stack.Screen name="rides/[id]/index" />
+          <Stack.Screen name="rides/[id]/edit" />
+          <Stack.Screen name="trips/[id]/index" />
+          <Stack.Screen name="trips/[id]/publish" />
           <Stack.Screen name="profile/edit" />
           <Stack.Screen name="profile/permissions" />
           <Stack.Screen name="profile/support" />

@@ -7,6 +7,8 @@ export default function TabsLayout(): ReactElement {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="rides" />
+      <Tabs.Screen name="trips" />
       <Tabs.Screen name="profile" />
     </Tabs>
   );

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 
 import { IconButton } from "./IconButton";
 
-/** Pops the stack, or opens the home tab when a deep link left nothing to pop. */
+/** Pops the stack, or opens the phase's first screen when a deep link left nothing to pop. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace("/");
+  else router.replace("/home");
 }
 
 export function BackButton({

@@ -15,21 +15,21 @@ import { FormError } from "./FormError";
 import { Screen } from "./Screen";
 import { UnsavedChangesGuard } from "./UnsavedChangesGuard";
 
-interface FormScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
+interface FormScreenProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
   title: string;
   description?: string;
   topBar?: ReactNode;
   submitLabel: string;
-  save: (values: Output) => Promise<unknown>;
+  save: (values: Output) => Promise<Result>;
   /** Not called when the rider has already left the screen. */
-  onSaved: () => void;
+  onSaved: (result: Result) => void;
   /** Lets the screen close without a question about unsaved input. */
   isClosing?: boolean;
 }
 
 /** A form with a pinned submit button. Its input survives a failure and an accidental "Back". */
-export function FormScreen<Values extends FieldValues, Output>({
+export function FormScreen<Values extends FieldValues, Output, Result>({
   form,
   submitLabel,
   save,
@@ -37,7 +37,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   isClosing = false,
   children,
   ...screenProps
-}: FormScreenProps<Values, Output>): ReactElement {
+}: FormScreenProps<Values, Output, Result>): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
   const submission = useMutation({
     mutationFn: (values: Output) => save(values),
@@ -47,8 +47,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   // An effect, so that the guard is already lifted when `onSaved` navigates.
   useEffect(() => {
-    if (submission.isSuccess) notifySaved();
-  }, [submission.isSuccess]);
+    if (submission.isSuccess) notifySaved(submission.data);
+  }, [submission.isSuccess, submission.data]);
 
   const submit = form.handleSubmit((values) => submission.mutate(values));
   return (

@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult, useQuery } from "@tanstack/react-query";
 
+import { invalidateRideLists } from "@/features/community/use-rides";
 import { getData } from "@/lib/api/client";
 import { getRiderQuery } from "@/lib/api/queries";
 import type { components } from "@/lib/api/schema";
@@ -23,6 +24,8 @@ export function useUpdateRider(): UseMutationResult<Rider, Error, RiderUpdate> {
     async onSuccess(rider) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, rider);
+      // The lists show the rider's name, and depend on their consent.
+      invalidateRideLists(queryClient);
     },
   });
 }

@@ -1,3 +1,4 @@
+import "@shopify/flash-list/jestSetup";
 import "react-native-gesture-handler/jestSetup";
 
 import { format } from "node:util";
@@ -9,6 +10,9 @@ jest.mock("react-native-reanimated", () => jest.requireActual("react-native-rean
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 // `App` loads the fonts before the first screen, and screen tests start below `App`.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+// Its set-up also replaces FlashList with an export that version 2.0.2 lacks.
+jest.dontMock("@shopify/flash-list");
 
 let consoleMessages: string[] = [];
 

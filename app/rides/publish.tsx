@@ -1,0 +1,1 @@
+export { ChooseTripScreen as default } from "@/features/community/ChooseTripScreen";

@@ -1,0 +1,1 @@
+export { PublishRideScreen as default } from "@/features/community/PublishRideScreen";
