@@ -1,15 +1,5 @@
 /* The typeface and reset of both sites. */
-@font-face {
-  font-family: "Inter Variable";
-  font-weight: 100 600;
-  src: url("@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf");
-}
-
-@font-face {
-  font-family: "Inter Variable";
-  font-weight: 700 900;
-  src: url("@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf");
-}
+@import "@fontsource-variable/inter/wght.css";
 
 *,
 *::before,
