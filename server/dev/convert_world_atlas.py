@@ -20,6 +20,9 @@ from outrider.places.world import COORDINATE_SCALE, WORLD_PATH
 RENAMED_COUNTRIES = {"Macedonia": "North Macedonia", "eSwatini": "Eswatini"}
 # Drawn several times their true size, so their borders are left out.
 MISDRAWN_COUNTRIES = {"Monaco"}
+# A country's name keeps clear of its largest cities.
+CITY_POPULATION = 1_500_000
+CITY_LABEL_RADIUS_DEG = 0.3
 TOWN_RADIUS_DEG = 0.004
 MAX_TOWN_REACH_DEG = 0.06
 CELL_SIZE_DEG = 5
@@ -68,12 +71,14 @@ def convert_topology(topology: dict[str, Any]) -> dict[str, Any]:
 
 def _find_centres(countries: dict[str, list[shapely.Polygon]]) -> dict[str, list[float]]:
     """Return the longitude, latitude and area of each country's largest part, largest first."""
+    cities = [(town.lon, town.lat) for town in load_towns() if town.population > CITY_POPULATION]
+    city_labels = shapely.MultiPoint(cities).buffer(CITY_LABEL_RADIUS_DEG)
     centres = {}
     for name, pieces in countries.items():
         if pieces:
             parts = shapely.get_parts(shapely.union_all(shapely.buffer(pieces, 0.001)))
             mainland = max(parts, key=lambda part: part.area)
-            centre = shapely.maximum_inscribed_circle(mainland, 0.05).coords[0]
+            centre = shapely.maximum_inscribed_circle(mainland - city_labels, 0.05).coords[0]
             centres[name] = [*centre, mainland.area]
     return dict(sorted(centres.items(), key=lambda item: -item[1][2]))
 

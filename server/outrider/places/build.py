@@ -20,7 +20,9 @@ from outrider.places.entries import (
 )
 from outrider.places.locator import Locator
 from outrider.places.names import get_name, get_road_number, list_search_names, normalize_name
-from outrider.places.settlements import read_settlements
+from outrider.places.nearby_roads import find_nearby_road, write_road
+from outrider.places.schemas import PlaceKind
+from outrider.places.settlements import Settlement, read_settlements, select_distinct_towns
 from outrider.places.towns import Town, TownIndex, get_town_index
 
 POI_KEYS = frozenset({"mountain_pass", *LANDMARK_LABELS})
@@ -37,7 +39,9 @@ def build_places(extract_path: Path, region_directory: Path) -> None:
     """Write the place database of the sorted extract into `region_directory`."""
     with PLACE_DATABASE.create(region_directory) as connection:
         borders, relation_pois = _read_relations(extract_path)
-        towns, entries = _merge_towns(extract_path, Locator(get_town_index(), borders))
+        settlements, bundled_towns = read_settlements(extract_path)
+        towns = select_distinct_towns(bundled_towns, settlements)
+        towns += _convert_to_towns(settlements, Locator(get_town_index(), borders))
         connection.executemany("INSERT INTO borders VALUES (?)", ((line.wkb,) for line in borders))
         connection.executemany(
             "INSERT INTO towns VALUES (?, ?, ?, ?, ?, ?)", (t[:6] for t in towns)
@@ -46,22 +50,22 @@ def build_places(extract_path: Path, region_directory: Path) -> None:
         locator = Locator(TownIndex(towns), borders)
         streets, way_pois = _read_ways(extract_path, connection)
         pois = [*_read_nodes(extract_path), *way_pois, *relation_pois]
-        entries += _merge_streets([_add_locality(street, locator) for street in streets])
-        entries += [_add_locality(poi, locator) for poi in pois]
+        entries = [
+            *map(create_town_entry, bundled_towns),
+            *(create_settlement_entry(s, locator.find_locality(s.lat, s.lon)) for s in settlements),
+            *_merge_streets([_add_locality(street, locator) for street in streets]),
+            *(_add_road(_add_locality(poi, locator), connection) for poi in pois),
+        ]
         _write_entries(connection, entries)
 
 
-def _merge_towns(extract_path: Path, locator: Locator) -> tuple[list[Town], list[Entry]]:
-    """Return the towns that describe positions, and the search entries of all settlements."""
-    settlements, towns = read_settlements(extract_path)
-    entries = [create_town_entry(town) for town in towns]
-    for item in settlements:
-        nearest, country = locality = locator.find_locality(item.lat, item.lon)
-        region = nearest.region if nearest and nearest.country == country else country or ""
-        entries.append(create_settlement_entry(item, locality, region))
-        if item.is_town() and country:
-            towns.append(Town(item.name, item.lat, item.lon, region, country, item.population))
-    return towns, entries
+def _convert_to_towns(settlements: list[Settlement], locator: Locator) -> Iterator[Town]:
+    """Give each town and village of the extract the region and country of its surroundings."""
+    for item in filter(Settlement.is_town, settlements):
+        locality = locator.find_locality(item.lat, item.lon)
+        if country := locality.country:
+            region = locality.get_region() or country
+            yield Town(item.name, item.lat, item.lon, region, country, item.population)
 
 
 def _read_nodes(extract_path: Path) -> Iterator[Entry]:
@@ -83,9 +87,11 @@ def _read_ways(
                 pois.append(_move_to_centre(entry, lines))
             continue
         name, number = get_name(tags), get_road_number(tags)
-        for line in osm.get_lines(way) if name or number else []:
-            _write_road(connection, name, number, osm.is_tunnel(tags), line)
-            lon, lat = shapely.get_coordinates(line.interpolate(0.5, normalized=True))[0].tolist()
+        full_name = f"{name} ({number})" if name and number else name or number
+        for line in osm.get_lines(way) if full_name else []:
+            write_road(connection, full_name, osm.is_tunnel(tags), line)
+            points = shapely.get_coordinates(line)
+            lon, lat = points[len(points) // 2].tolist()
             # One section per square kilometre is enough to find the street's towns.
             key = (name or number, round(lat, 2), round(lon, 2))
             if key not in sections:
@@ -115,6 +121,15 @@ def _add_locality(entry: Entry, locator: Locator) -> Entry:
     return entry._replace(locality=locator.find_locality(entry.lat, entry.lon).get_text())
 
 
+def _add_road(entry: Entry, connection: sqlite3.Connection) -> Entry:
+    """Only its road tells a fuel station from the others of its brand."""
+    if entry.kind is PlaceKind.FUEL and (
+        road := find_nearby_road(connection, entry.lat, entry.lon)
+    ):
+        return entry._replace(locality=f"{road.name}, {entry.locality}")
+    return entry
+
+
 def _merge_streets(sections: list[Entry]) -> list[Entry]:
     """Keep the middle section of each street in each town."""
     streets = defaultdict(list)
@@ -124,22 +139,6 @@ def _merge_streets(sections: list[Entry]) -> list[Entry]:
         sorted(group, key=lambda section: (section.lat, section.lon))[len(group) // 2]
         for group in streets.values()
     ]
-
-
-def _write_road(
-    connection: sqlite3.Connection,
-    name: str,
-    number: str,
-    is_tunnel: bool,
-    line: shapely.LineString,
-) -> None:
-    west, south, east, north = line.bounds
-    road_id = connection.execute(
-        "INSERT INTO roads VALUES (NULL, ?, ?, ?, ?)", (name, number, is_tunnel, line.wkb)
-    ).lastrowid
-    connection.execute(
-        "INSERT INTO road_boxes VALUES (?, ?, ?, ?, ?)", (road_id, west, east, south, north)
-    )
 
 
 def _write_entries(connection: sqlite3.Connection, entries: list[Entry]) -> None:

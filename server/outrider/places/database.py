@@ -23,9 +23,7 @@ PLACE_DATABASE = RegionDatabase(
         );
         -- Lines are WKB, in degrees.
         CREATE TABLE borders (line BLOB);
-        CREATE TABLE roads (
-            id INTEGER PRIMARY KEY, name TEXT, number TEXT, is_tunnel INTEGER, line BLOB
-        );
+        CREATE TABLE roads (id INTEGER PRIMARY KEY, name TEXT, is_tunnel INTEGER, line BLOB);
         CREATE VIRTUAL TABLE road_boxes USING rtree(id, west, east, south, north);
     """,
 )

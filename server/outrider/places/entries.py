@@ -21,7 +21,7 @@ WIKIPEDIA_BONUS = 0.8
 # A rider can be routed to a settlement of the region, unlike most other towns.
 REGION_BONUS = 0.5
 
-FUEL_NAMES = ["fuel station", "petrol station", "gas station", "station essence", "tankstelle"]
+FUEL_NAMES = ["petrol station", "gas station", "station essence", "tankstelle"]
 FUEL_NAMES += ["gasolinera", "benzina", "tankstation", "combustível"]
 LANDMARK_LABELS = {
     "tourism": {
@@ -71,9 +71,9 @@ def create_town_entry(town: Town) -> Entry:
     return Entry(PlaceKind.TOWN, town.get_names(), importance, "", town.lat, town.lon, locality)
 
 
-def create_settlement_entry(settlement: Settlement, locality: Locality, region: str) -> Entry:
+def create_settlement_entry(settlement: Settlement, locality: Locality) -> Entry:
     """A town is shown with its region, and a district or hamlet with its town."""
-    area = ", ".join(dict.fromkeys(filter(None, [region, locality.country])))
+    area = ", ".join(dict.fromkeys(filter(None, [locality.get_region(), locality.country])))
     return Entry(
         PlaceKind.TOWN,
         [settlement.name, *settlement.alternate_names],
@@ -94,8 +94,8 @@ def create_poi_entry(tags: Tags) -> Entry | None:
     """Return the entry of a fuel station, a pass or a landmark, without its position."""
     name = get_name(tags)
     if tags.get("amenity") == "fuel":
-        names = [*filter(None, [name, get_name(tags, "brand")])] or ["Fuel station"]
-        return Entry(PlaceKind.FUEL, names + FUEL_NAMES, FUEL_IMPORTANCE, "Fuel")
+        names = [name, get_name(tags, "brand"), get_name(tags, "operator"), "Fuel station"]
+        return Entry(PlaceKind.FUEL, [*filter(None, names), *FUEL_NAMES], FUEL_IMPORTANCE, "Fuel")
     if not name:
         return None
     if tags.get("mountain_pass") == "yes" or tags.get("natural") == "saddle":

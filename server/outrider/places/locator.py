@@ -23,6 +23,9 @@ class Locality(NamedTuple):
     town: Town | None
     country: str | None
 
+    def get_region(self) -> str | None:
+        return self.town.region if self.town and self.town.country == self.country else None
+
     def get_text(self) -> str:
         """Return "Èze, France", or "Monaco" where the two names are the same."""
         names = [self.town.name if self.town else None, self.country]
@@ -35,8 +38,7 @@ class Locator:
     def __init__(self, towns: TownIndex, borders: Sequence[shapely.Geometry] = ()) -> None:
         self._towns = towns
         self._borders = shapely.multilinestrings(borders) if borders else shapely.LineString()
-        self._border_zone = self._borders.simplify(0.01).buffer(TOWN_SEARCH_RADIUS_DEG, quad_segs=2)
-        shapely.prepare([self._borders, self._border_zone])
+        shapely.prepare(self._borders)
 
     def find_locality(self, lat: float, lon: float) -> Locality:
         town = self._find_town(lat, lon)
@@ -59,9 +61,10 @@ class Locator:
         return next(filter(is_same_side, nearby), nearest)
 
     def _select_borders(self, lat: float, lon: float) -> shapely.Geometry:
-        if shapely.contains_xy(self._border_zone, lon, lat):
+        point = shapely.Point(lon, lat)
+        if shapely.dwithin(self._borders, point, TOWN_SEARCH_RADIUS_DEG):
             return self._borders
-        point, tree = shapely.Point(lon, lat), load_world().borders
+        tree = load_world().borders
         lines = tree.geometries[tree.query(point, "dwithin", TOWN_SEARCH_RADIUS_DEG)]
         return shapely.MultiLineString(list(lines[~shapely.dwithin(lines, point, WORLD_ERROR_DEG)]))
 

@@ -11,8 +11,9 @@ _ALTERNATE_NAME_KEYS = (
 )
 # Letters that Unicode does not decompose.
 _LETTER_REPLACEMENTS = str.maketrans({"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d"})
-_UMLAUT_SPELLINGS = str.maketrans(
-    {"ä": "ae", "ö": "oe", "ü": "ue", "Ä": "Ae", "Ö": "Oe", "Ü": "Ue"}
+# How a name is typed without umlauts or apostrophes: "Koeln", "Cap dAil".
+_KEYBOARD_SPELLINGS = str.maketrans(
+    {"ä": "ae", "ö": "oe", "ü": "ue", "Ä": "Ae", "Ö": "Oe", "Ü": "Ue", "'": "", "’": ""}
 )
 _ABBREVIATIONS = {
     **dict.fromkeys(["saint", "sainte", "ste", "sankt", "sint"], "st"),
@@ -58,7 +59,7 @@ def abbreviate_words(words: list[str]) -> list[str]:
 
 def list_search_names(names: list[str]) -> list[str]:
     """Return `names` normalised, the first one first, with their abbreviated spellings."""
-    spellings = [names[0], names[0].translate(_UMLAUT_SPELLINGS), *names[1:]]
+    spellings = [names[0], names[0].translate(_KEYBOARD_SPELLINGS), *names[1:]]
     word_lists = [split_words(name) for name in dict.fromkeys(spellings)]
     word_lists += map(abbreviate_words, word_lists.copy())
     return list(dict.fromkeys(" ".join(words) for words in word_lists))

@@ -1,25 +1,21 @@
 """Describes a position in words that an operator can read to an ambulance."""
 
-import math
 import sqlite3
 from contextlib import suppress
 from functools import lru_cache
-from typing import NamedTuple
 
 import shapely
 
 from outrider.errors import ApiError
 from outrider.geodata.region import find_region
-from outrider.geometry import METRES_PER_DEGREE, get_bearing_deg, get_distance_m
+from outrider.geometry import get_bearing_deg, get_distance_m
 from outrider.places.database import PLACE_DATABASE
 from outrider.places.locator import Locality, Locator
+from outrider.places.nearby_roads import NearbyRoad, find_nearby_road
 from outrider.places.schemas import PlaceDescription
 from outrider.places.towns import Town, TownIndex, get_town_index
 
 ON_ROAD_DISTANCE_M = 30
-MAX_ROAD_DISTANCE_M = 300
-# A fix is more likely on the street above a tunnel than inside it.
-TUNNEL_PENALTY_M = 15
 TOWN_CENTRE_RADIUS_M = 250
 DIRECTIONS = (
     "north",
@@ -33,15 +29,10 @@ DIRECTIONS = (
 )
 
 
-class NearbyRoad(NamedTuple):
-    name: str
-    distance_m: float
-
-
 def describe_position(lat: float, lon: float) -> PlaceDescription:
     """Without a usable region, the description comes from the bundled towns alone."""
     connection = _find_database()
-    road = _find_road(connection, lat, lon) if connection else None
+    road = find_nearby_road(connection, lat, lon) if connection else None
     town, country = locality = _get_locator(connection).find_locality(lat, lon)
     parts = [_describe_road(road)] if road else []
     parts.append(_describe_locality(locality, lat, lon))
@@ -49,7 +40,7 @@ def describe_position(lat: float, lon: float) -> PlaceDescription:
         label=", ".join(parts),
         road=road.name if road else None,
         town=town.name if town else None,
-        region=town.region if town and town.country == country else None,
+        region=locality.get_region(),
         country=country,
     )
 
@@ -72,27 +63,6 @@ def _get_locator(connection: sqlite3.Connection | None) -> Locator:
     towns = [Town(*row) for row in connection.execute("SELECT * FROM towns")]
     borders = [shapely.from_wkb(line) for (line,) in connection.execute("SELECT line FROM borders")]
     return Locator(TownIndex(towns), borders)
-
-
-def _find_road(connection: sqlite3.Connection, lat: float, lon: float) -> NearbyRoad | None:
-    scale = (METRES_PER_DEGREE * math.cos(math.radians(lat)), METRES_PER_DEGREE)
-    lon_radius, lat_radius = (MAX_ROAD_DISTANCE_M / metres for metres in scale)
-    rows = connection.execute(
-        "SELECT name, number, is_tunnel, line FROM road_boxes JOIN roads USING (id) "
-        "WHERE east >= ? AND west <= ? AND north >= ? AND south <= ?",
-        (lon - lon_radius, lon + lon_radius, lat - lat_radius, lat + lat_radius),
-    ).fetchall()
-    if not rows:
-        return None
-    names, numbers, tunnel_flags, lines = zip(*rows, strict=True)
-    local_lines = shapely.transform(shapely.from_wkb(lines), lambda xy: (xy - (lon, lat)) * scale)
-    distances = shapely.distance(local_lines, shapely.Point(0, 0))
-    index = min(range(len(rows)), key=lambda i: distances[i] + TUNNEL_PENALTY_M * tunnel_flags[i])
-    if distances[index] > MAX_ROAD_DISTANCE_M:
-        return None
-    name, number = names[index], numbers[index]
-    full_name = f"{name} ({number})" if name and number else name or number
-    return NearbyRoad(full_name, float(distances[index]))
 
 
 def _describe_road(road: NearbyRoad) -> str:

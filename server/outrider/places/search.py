@@ -2,6 +2,7 @@
 
 import math
 import sqlite3
+from collections import defaultdict
 from difflib import get_close_matches
 from itertools import product
 from typing import NamedTuple
@@ -16,7 +17,7 @@ from outrider.places.schemas import Place, PlaceKind
 
 RESULT_COUNT = 10
 CANDIDATE_COUNT = 150
-MAX_WORD_COUNT = 12
+MAX_WORD_COUNT = 10
 MIN_TYPO_SIMILARITY = 0.8
 # Scores are in the unit of importance: 1 is a tenfold population.
 PROXIMITY_WEIGHT = 1.3
@@ -61,24 +62,29 @@ def search_places(text: str, origin: LatLon | None = None) -> list[Place]:
 def _search_words(
     connection: sqlite3.Connection, words: list[str], origin: LatLon | None
 ) -> list[_Candidate]:
-    """Try every word, then only the distinctive words, and then allow a typing mistake."""
-    if not words:
-        return []
-    distinctive = [w for w in words if len(w) > 2 and w.isalpha() and w not in OPTIONAL_WORDS]
-    candidates = _find_candidates(connection, words, origin)
-    if not candidates and distinctive and distinctive != words:
-        words = distinctive
-        candidates = _find_candidates(connection, words, origin)
-    if not candidates:
-        candidates = _find_similar(connection, words, origin)
+    """Loosen the query until it matches: no house number, a typing mistake, no common words."""
+    letter_words = [word for word in words if word.isalpha()]
+    distinctive_words = [w for w in letter_words if len(w) > 2 and w not in OPTIONAL_WORDS]
+    attempts = [
+        (_find_candidates, words),
+        (_find_candidates, letter_words if len("".join(letter_words)) > 2 else []),
+        (_find_similar, letter_words if distinctive_words else []),
+        (_find_candidates, distinctive_words),
+    ]
+    for find, attempt_words in attempts:
+        if attempt_words and (candidates := find(connection, attempt_words, origin)):
+            return _rank_candidates(candidates, attempt_words, origin)
+    return []
 
+
+def _rank_candidates(
+    candidates: list[_Candidate], words: list[str], origin: LatLon | None
+) -> list[_Candidate]:
     spellings = [words, abbreviate_words(words)]
     candidates.sort(key=lambda item: -_score_candidate(item, spellings, origin))
-    distinct: dict[object, _Candidate] = {}
+    distinct: dict[tuple[str, str], _Candidate] = {}
     for item in candidates:
-        # Fuel stations of one brand share a name.
-        key = item if item.kind == PlaceKind.FUEL else (item.name, item.detail)
-        distinct.setdefault(key, item)
+        distinct.setdefault((item.name, item.detail), item)
     return list(distinct.values())[:RESULT_COUNT]
 
 
@@ -116,14 +122,15 @@ def _build_prefix_match(words: tuple[str, ...]) -> str:
 def _find_similar(
     connection: sqlite3.Connection, words: list[str], origin: LatLon | None
 ) -> list[_Candidate]:
-    """Find names that resemble `words` and share the first letters of each word."""
-    phrase = " ".join(words)
+    """Find names whose start resembles `words`, among those that share their first letters."""
     for prefix_length in (4, 2):
-        candidates = _find_candidates(connection, [word[:prefix_length] for word in words], origin)
-        names = {name for item in candidates for name in item.names.split("|")[1:3]}
-        similar = get_close_matches(phrase, names, RESULT_COUNT, MIN_TYPO_SIMILARITY)
-        if similar:
-            return [item for item in candidates if any(f"|{s}|" in item.names for s in similar)]
+        by_start = defaultdict(list)
+        for item in _find_candidates(connection, [word[:prefix_length] for word in words], origin):
+            primary_words = _get_primary_name(item.names).split()
+            by_start[" ".join(primary_words[: len(words)])].append(item)
+            by_start["".join(primary_words)].append(item)
+        if starts := get_close_matches(" ".join(words), by_start, 3, MIN_TYPO_SIMILARITY):
+            return [item for start in starts for item in by_start[start]]
     return []
 
 
@@ -137,7 +144,7 @@ def _score_candidate(item: _Candidate, spellings: list[list[str]], origin: LatLo
 
 def _score_match(names: str, words: list[str]) -> float:
     phrase = " ".join(words)
-    primary = names[1 : names.index("|", 1)]
+    primary = _get_primary_name(names)
     if primary == phrase:
         return 4
     if f"|{phrase}|" in names:
@@ -148,4 +155,10 @@ def _score_match(names: str, words: list[str]) -> float:
     if phrase.startswith(f"{primary} "):  # The whole name, followed by its town or country.
         return 3
     matched_count = sum(f" {word}" in f" {primary}" for word in words)
-    return max(1.2 * matched_count / len(words), 0.5 * (f"|{phrase}" in names))
+    # The longer the phrase, the less likely that it starts an alternate name by accident.
+    alternate_score = min(len(phrase), 5) / 2 - 1 if f"|{phrase}" in names else -1
+    return max(2.2 * matched_count / len(words) - 1, alternate_score)
+
+
+def _get_primary_name(names: str) -> str:
+    return names[1 : names.index("|", 1)]

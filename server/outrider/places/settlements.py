@@ -1,5 +1,6 @@
 """Merges an extract's settlements with the bundled towns, for search and for map labels."""
 
+import re
 from collections import defaultdict
 from dataclasses import dataclass
 from pathlib import Path
@@ -22,6 +23,10 @@ DEFAULT_POPULATIONS = {
 }
 DISTRICT_TYPES = {"suburb", "quarter", "neighbourhood"}
 DUPLICATE_RADIUS_DEG = 0.06
+# A bundled town this close to a settlement is a part of it, or the same one spelt differently.
+OVERLAP_RADIUS_DEG = 0.01
+# GeoNames lists city districts such as "Lyon 03" as towns.
+_NUMBERED_DISTRICT = re.compile(r" \d\d\b")
 
 
 @dataclass
@@ -58,6 +63,18 @@ def read_settlements(extract_path: Path) -> tuple[list[Settlement], list[Town]]:
         settlement.alternate_names += town.get_names()
         settlement.population = max(settlement.population, town.population)
     return settlements, [town for index, town in enumerate(towns) if index not in duplicates]
+
+
+def select_distinct_towns(towns: list[Town], settlements: list[Settlement]) -> list[Town]:
+    """Drop the bundled towns that should be searchable but not name a position on their own."""
+    tree = shapely.STRtree([shapely.Point(item.lon, item.lat) for item in settlements])
+    points = shapely.points([(town.lon, town.lat) for town in towns])
+    overlapping = set(tree.query(points, "dwithin", OVERLAP_RADIUS_DEG)[0].tolist())
+    return [
+        town
+        for index, town in enumerate(towns)
+        if index not in overlapping and not _NUMBERED_DISTRICT.search(town.name)
+    ]
 
 
 def _find_duplicates(settlements: list[Settlement], towns: list[Town]) -> dict[int, Settlement]:

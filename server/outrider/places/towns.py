@@ -31,6 +31,16 @@ COUNTRY_NAMES = {
     "RE": "Réunion",
     "YT": "Mayotte",
 }
+_REGION_SPELLINGS = {
+    "Baden-Wurttemberg": "Baden-Württemberg",
+    "Basilicate": "Basilicata",
+    "Castille and León": "Castile and León",
+    "Castille-La Mancha": "Castile-La Mancha",
+    "Guyane": "French Guiana",
+    "Municipality of Monaco": "Monaco",
+    "Reunion": "Réunion",
+    "State of Berlin": "Berlin",
+}
 
 
 class Town(NamedTuple):
@@ -80,7 +90,7 @@ def load_towns() -> list[Town]:
                 name,
                 float(lat),
                 float(lon),
-                region or COUNTRY_NAMES[code],
+                _REGION_SPELLINGS.get(region, region) or COUNTRY_NAMES[code],
                 COUNTRY_NAMES[code],
                 int(population),
                 alternate_names,

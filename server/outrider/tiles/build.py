@@ -12,7 +12,7 @@ from outrider.places import osm
 from outrider.places.world import Geometries
 from outrider.tiles.coastline import ZONE_RADIUS, build_coast
 from outrider.tiles.database import FEATURE_DATABASE
-from outrider.tiles.features import write_features
+from outrider.tiles.features import repair_polygons, write_features
 from outrider.tiles.label_placement import place_labels
 from outrider.tiles.labels import write_labels
 from outrider.tiles.layers import AREA_MIN_ZOOMS, get_area_layer, get_line_layer
@@ -127,9 +127,7 @@ def _to_valid_polygons(shapes: Geometries) -> Geometries:
     outlined = shapely.polygons(shapely.linearrings(points, indices=indices)) if len(points) else []
     polygons = np.concatenate([outlined, shapes[~is_outline]])
     is_invalid = ~shapely.is_valid(polygons)
-    polygons[is_invalid] = shapely.make_valid(
-        polygons[is_invalid], method="structure", keep_collapsed=False
-    )
+    polygons[is_invalid] = repair_polygons(polygons[is_invalid])
     return shapely.get_parts(polygons)
 
 

@@ -7,8 +7,11 @@ from pathlib import Path
 
 logger = logging.getLogger(__name__)
 
-FILE_NAME = "tiles-1.sqlite"
+FILE_NAME = "tile-cache-1.sqlite"
 LOCK_TIMEOUT_S = 0.05
+_END_OFFSET_QUERY = (
+    "SELECT start_offset + length(png) FROM tiles ORDER BY start_offset DESC LIMIT 1"
+)
 
 
 class TileCache:
@@ -31,14 +34,12 @@ class TileCache:
     def add_tile(self, key: str, png: bytes) -> None:
         try:
             self._connection.execute(
-                "INSERT OR IGNORE INTO tiles SELECT coalesce(max(end_offset), 0) + ?, ?, ? FROM tiles",
-                (len(png), key, png),
+                f"INSERT OR IGNORE INTO tiles SELECT coalesce(({_END_OFFSET_QUERY}), 0), ?, ?",
+                (key, png),
             )
             self._connection.execute(
-                "DELETE FROM tiles WHERE end_offset <= (SELECT min(end_offset) FROM tiles "
-                "WHERE end_offset >= (SELECT max(end_offset) FROM tiles) - ?) "
-                "AND (SELECT max(end_offset) FROM tiles) > ?",
-                (self._max_bytes, self._max_bytes),
+                f"DELETE FROM tiles WHERE start_offset < ({_END_OFFSET_QUERY}) - ?",
+                (self._max_bytes,),
             )
         except (sqlite3.Error, OSError) as error:
             logger.warning("Cannot write the tile cache in %s: %s", self._directory, error)
@@ -56,9 +57,9 @@ class TileCache:
         connection.executescript("""
             PRAGMA journal_mode = WAL;
             PRAGMA synchronous = NORMAL;
-            -- end_offset is the number of bytes ever added, up to and including this tile.
+            -- start_offset is the number of bytes that were added before this tile.
             CREATE TABLE IF NOT EXISTS tiles (
-                end_offset INTEGER PRIMARY KEY, key TEXT UNIQUE, png BLOB
+                start_offset INTEGER PRIMARY KEY, key TEXT UNIQUE, png BLOB
             );
         """)
         return connection

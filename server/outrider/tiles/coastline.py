@@ -9,13 +9,15 @@ from typing import NamedTuple
 import numpy as np
 import shapely
 
+from outrider.places.towns import load_towns
 from outrider.places.world import Geometries
-from outrider.tiles.projection import Points
+from outrider.tiles.projection import Points, project_points
 from outrider.tiles.world import get_land_near
 
 # In map units. The radius exceeds Natural Earth's usual error.
 ZONE_RADIUS = 3_000
 MAX_GAP = 2 * ZONE_RADIUS
+TOWN_RADIUS = 450
 SIDE_SAMPLE_OFFSET = 0.01
 
 
@@ -35,7 +37,8 @@ def build_coast(coastlines: Geometries) -> Coast:
     ]
     edges = shapely.union_all([zone.boundary, *lines, *connectors])
     faces = shapely.get_parts(shapely.polygonize([edges]))
-    return Coast(zone, faces[_count_sea_votes(faces, lines) > 0])
+    sea = faces[_count_sea_votes(faces, lines) > 0]
+    return Coast(zone, _keep_towns_on_land(sea, connectors))
 
 
 def _merge_lines(lines: Geometries) -> Geometries:
@@ -66,6 +69,17 @@ def _connect_to_edge(
     start, stop = shapely.get_coordinates(shapely.shortest_line(end, target))
     # The overshoot makes the connector cross the edge despite rounding.
     return shapely.LineString([start, stop + (stop - start) * 0.001])
+
+
+def _keep_towns_on_land(sea: Geometries, connectors: list[shapely.LineString]) -> Geometries:
+    """A connector is a guess, so the land bulges around a town that it leaves in the sea."""
+    towns = shapely.points(project_points([(town.lon, town.lat) for town in load_towns()]))
+    for town in towns[shapely.STRtree(towns).query(sea, "contains")[1]]:
+        for connector in connectors:
+            if town.dwithin(connector, ZONE_RADIUS):
+                land = connector.union(town.buffer(TOWN_RADIUS, quad_segs=2)).convex_hull
+                sea = shapely.difference(sea, land)
+    return shapely.get_parts(sea)
 
 
 def _count_sea_votes(faces: Geometries, lines: Geometries) -> Points:

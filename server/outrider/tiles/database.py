@@ -17,7 +17,8 @@ FEATURE_DATABASE = RegionDatabase(
         -- x and y are the tile that holds the label's centre at min_zoom.
         -- `path` is pairs of little-endian doubles, in map units.
         CREATE TABLE labels (
-            min_zoom INTEGER, x INTEGER, y INTEGER, max_zoom INTEGER, kind TEXT, text TEXT, path BLOB
+            min_zoom INTEGER, x INTEGER, y INTEGER, max_zoom INTEGER,
+            kind TEXT, text TEXT, path BLOB
         );
         CREATE INDEX labels_by_tile ON labels (min_zoom, x, y);
     """,

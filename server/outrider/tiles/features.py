@@ -59,14 +59,22 @@ def select_shapes(shapes: Geometries, bounds: Bounds) -> Geometries:
 
 
 def clip_shapes(shapes: Geometries, bounds: Bounds) -> Geometries:
-    """Return the single-part pieces of valid `shapes` inside `bounds`."""
+    """Return the single-part pieces of `shapes` inside `bounds`."""
     boxes = shapely.bounds(shapes)
     is_inside = ((boxes[:, :2] >= bounds[:2]) & (boxes[:, 2:] <= bounds[2:])).all(axis=1)
     crossing = shapes[_meets_bounds(boxes, bounds) & ~is_inside]
     if len(crossing) == 0:
         return shapes[is_inside]
-    pieces = shapely.get_parts(shapely.clip_by_rect(crossing, *bounds))
-    return np.concatenate([shapes[is_inside], pieces])
+    try:
+        pieces = shapely.clip_by_rect(crossing, *bounds)
+    except shapely.errors.GEOSException:
+        # Rounding or an earlier clip left a polygon invalid, which the quick clip can refuse.
+        pieces = shapely.intersection(repair_polygons(crossing), shapely.box(*bounds))
+    return np.concatenate([shapes[is_inside], shapely.get_parts(pieces)])
+
+
+def repair_polygons(polygons: Geometries) -> Geometries:
+    return shapely.make_valid(polygons, method="structure", keep_collapsed=False)
 
 
 def _meets_bounds(boxes: Points, bounds: Bounds) -> NDArray[np.bool_]:

@@ -5,11 +5,14 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import NamedTuple
 
-import shapely
-
 from outrider.places.names import get_name
 from outrider.places.osm import read_nodes
-from outrider.places.settlements import DISTRICT_TYPES, Settlement, read_settlements
+from outrider.places.settlements import (
+    DISTRICT_TYPES,
+    Settlement,
+    read_settlements,
+    select_distinct_towns,
+)
 from outrider.places.towns import Town
 from outrider.places.world import load_country_centres
 from outrider.tiles.labels import MAX_TEXT_LENGTH, Label, LabelKind
@@ -22,10 +25,6 @@ VILLAGE_MIN_ZOOM = 11
 COUNTRY_MIN_ZOOMS = {150: 2, 25: 3, 6: 4, 1: 5, 0.1: 6}
 COUNTRY_MAX_ZOOM = 6
 CITY_MIN_POPULATION = 30_000
-# A bundled town this close to a settlement of the extract is the same one, spelt differently.
-SAME_SETTLEMENT_RADIUS_DEG = 0.008
-# GeoNames lists city districts such as "Lyon 03" as towns.
-_NUMBERED_DISTRICT = re.compile(r" \d\d\b")
 
 
 class _Candidate(NamedTuple):
@@ -40,7 +39,7 @@ class _Candidate(NamedTuple):
 def read_point_labels(extract_path: Path) -> list[Label]:
     """Return horizontal labels, the most important first."""
     settlements, towns = read_settlements(extract_path)
-    populated: list[Settlement | Town] = [*settlements, *_select_towns(towns, settlements)]
+    populated: list[Settlement | Town] = [*settlements, *select_distinct_towns(towns, settlements)]
     populated.sort(key=lambda place: -place.population)
     candidates = [
         *_list_countries(),
@@ -52,17 +51,6 @@ def read_point_labels(extract_path: Path) -> list[Label]:
         Label(item.kind, item.text, item.min_zoom, item.max_zoom, points[index : index + 1])
         for index, item in enumerate(candidates)
         if len(item.text) <= MAX_TEXT_LENGTH
-    ]
-
-
-def _select_towns(towns: list[Town], settlements: list[Settlement]) -> list[Town]:
-    tree = shapely.STRtree([shapely.Point(item.lon, item.lat) for item in settlements])
-    points = shapely.points([(town.lon, town.lat) for town in towns])
-    duplicates = set(tree.query(points, "dwithin", SAME_SETTLEMENT_RADIUS_DEG)[0].tolist())
-    return [
-        town
-        for index, town in enumerate(towns)
-        if index not in duplicates and not _NUMBERED_DISTRICT.search(town.name)
     ]
 
 

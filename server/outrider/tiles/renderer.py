@@ -10,7 +10,7 @@ from PIL import Image
 
 from outrider.places.world import Geometries
 from outrider.tiles.canvas import CLIP_MARGIN_PT, Canvas
-from outrider.tiles.features import read_features
+from outrider.tiles.features import read_features, repair_polygons
 from outrider.tiles.label_drawing import draw_labels
 from outrider.tiles.labels import read_labels
 from outrider.tiles.layers import ROAD_CLASSES, THROUGH_ROAD_CLASSES
@@ -88,7 +88,7 @@ def _draw_ground(canvas: Canvas, layers: Layers) -> None:
 
 def _draw_borders(canvas: Canvas, layers: Layers, world_borders: Geometries) -> None:
     if len(layers["border_zone"]):
-        zone = shapely.union_all(shapely.make_valid(layers["border_zone"]))
+        zone = shapely.union_all(repair_polygons(layers["border_zone"]))
         world_borders = shapely.get_parts(shapely.difference(world_borders, zone))
     borders = np.concatenate([world_borders, layers["border"]])
     canvas.stroke_lines(borders, "border", get_width("border", canvas.zoom))
