@@ -78,11 +78,14 @@ export function createServices(adapters: Adapters, settings: { apiUrl: string })
   }
 
   const subscriptions: Unsubscribe[] = [
-    session.store.subscribe(refreshRiderData),
+    session.store.subscribe((state, previous) => {
+      if (state.status !== previous.status) refreshRiderData();
+    }),
     trip.store.subscribe((state, previous) => {
-      if (state.isOnline === previous.isOnline) return;
-      onlineManager.setOnline(state.isOnline);
-      if (state.isOnline) refreshRiderData();
+      if (state.isOnline !== previous.isOnline) onlineManager.setOnline(state.isOnline);
+      const hasReconnected = state.isOnline && !previous.isOnline;
+      const hasStartedRide = state.trip !== null && previous.trip === null;
+      if (hasReconnected || hasStartedRide) refreshRiderData();
     }),
   ];
 

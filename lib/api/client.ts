@@ -25,10 +25,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const { apiUrl, network, clock, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
 
   /** Reads the body too, so that the timeout covers a link that stalls after the headers. */
-  async function fetchBuffered(request: Request): Promise<Response> {
+  async function fetchBuffered(request: Request, token: string | null): Promise<Response> {
     const response = await network.fetch(request);
+    const { status, headers } = response;
     const body = await response.text();
-    return new Response(body || null, { status: response.status, headers: response.headers });
+    // A proxy's or a captive portal's 401 says nothing about the token.
+    const isJson = headers.get("Content-Type")?.startsWith("application/json");
+    if (status === 401 && isJson && token) options.onTokenRejected(token);
+    return new Response(body || null, { status, headers });
   }
 
   async function sendRequest(request: Request): Promise<Response> {
@@ -39,9 +43,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     request.signal.addEventListener("abort", () => abortController.abort());
     const abortableRequest = new Request(request, { signal: abortController.signal });
     try {
-      const response = await withTimeout(clock, fetchBuffered(abortableRequest), timeoutMs);
-      if (response.status === 401 && token) options.onTokenRejected(token);
-      return response;
+      return await withTimeout(clock, fetchBuffered(abortableRequest, token), timeoutMs);
     } catch (error) {
       abortController.abort();
       throw new ConnectionError(`${request.method} request received no response`, { cause: error });

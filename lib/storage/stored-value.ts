@@ -22,7 +22,13 @@ export function createStoredValue<Value>(
 ): StoredValue<Value> {
   async function readValue(): Promise<Value | null> {
     const text = await storage.getItem(key);
-    return text === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+    if (text === null) return null;
+    try {
+      return schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
+    } catch {
+      // The parser's own message can quote the stored text, which may hold a token.
+      throw new Error(`The value is not valid for version=${STORAGE_FORMAT_VERSION}`);
+    }
   }
 
   return {

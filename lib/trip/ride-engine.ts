@@ -96,8 +96,7 @@ export function createRideEngine(context: TripContext, parts: RideParts): RideEn
       await sensors.startAccelerometer();
     },
     async stop() {
-      if (!ride) return;
-      ride.stopRecovery();
+      ride?.stopRecovery();
       ride = null;
       protection.stopRide();
       await sensors.stop();

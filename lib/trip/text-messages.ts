@@ -27,7 +27,7 @@ export function formatEmergencyText(
   const [lat, lon] = [position.lat.toFixed(5), position.lon.toFixed(5)];
   const reason = isCovered
     ? "The rescue desk could not be reached."
-    : "No rescue service covers this area.";
+    : "Outrider does not cover this area, so no rescue is promised.";
   return [
     `Outrider alert: ${formatName(displayName)} may have crashed. ${reason}`,
     "Call them, and call 112 if they don't answer.",

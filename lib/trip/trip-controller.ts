@@ -125,7 +125,7 @@ export function createTripController(options: TripControllerOptions): ManagedTri
     subscriptions.push(...watchState());
     const [storedTrip] = await Promise.all([tripStorage.read(), outbox.restore(), trail.restore()]);
     await incidents.restore();
-    const resumption = storedTrip && lifecycle.resumeTrip(storedTrip);
+    const resumption = lifecycle.resumeTrip(storedTrip);
     failInterruptedMessages();
     synchronize();
     await runSafely("Watching the phone", () => subscriptions.push(...watchPhone()));

@@ -14,7 +14,8 @@ export const MAX_RESUME_GAP_MS = 24 * 3_600_000;
 
 export interface TripLifecycle {
   startTrip(plan: TripPlan | null): Promise<void>;
-  resumeTrip(storedTrip: StoredTrip): Promise<void>;
+  /** With no ride to resume, stops the location task that the system may have restored. */
+  resumeTrip(storedTrip: StoredTrip | null): Promise<void>;
   endTrip(): Promise<void>;
 }
 
@@ -96,15 +97,15 @@ export function createTripLifecycle(
       pendingStart ??= createTrip(plan).finally(() => (pendingStart = null));
       return pendingStart;
     },
-    async resumeTrip({ trip: storedTrip, savedAtMs, position, routeOffsetM }) {
-      const trip = { ...storedTrip, distanceM: trail.getDistanceM() };
+    async resumeTrip(storedTrip) {
+      if (!storedTrip) return engine.stop();
+      const { savedAtMs, position, routeOffsetM } = storedTrip;
+      const trip = { ...storedTrip.trip, distanceM: trail.getDistanceM() };
       wasInterrupted = true;
       store.setState({ trip, position: position && { ...position, headingDeg: null } });
       const isAbandoned = clock.now() - savedAtMs > MAX_RESUME_GAP_MS;
       if (isAbandoned && !hasUnresolvedIncident(store.getState())) {
-        await finishTrip(trip, savedAtMs);
-        await runSafely("Stopping location", () => adapters.location.stopTracking());
-        return;
+        return finishTrip(trip, savedAtMs);
       }
       await Promise.all([
         engine.start(trip, routeOffsetM),

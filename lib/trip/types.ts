@@ -70,7 +70,9 @@ export interface Guidance {
 
 export interface PhoneIncident {
   id: string;
+  tripId: string;
   status: IncidentStatus;
+  peakG: number;
   position: MeasuredPosition;
   placeLabel: string | null;
   isCovered: boolean;

@@ -61,7 +61,8 @@ export function createFakeNetwork(state: FakeState) {
       token: request.headers.get("Authorization")?.replace("Bearer ", "") ?? "",
       body: text ? JSON.parse(text) : undefined,
     });
-    return new Response(status === 204 ? null : JSON.stringify(body), { status });
+    const headers = { "Content-Type": "application/json" };
+    return new Response(status === 204 ? null : JSON.stringify(body), { status, headers });
   }
 
   function openSocket(url: string, token: string): LiveSocket {

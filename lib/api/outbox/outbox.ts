@@ -65,15 +65,15 @@ function isSuperseded(queued: IncidentMessage, added: IncidentMessage): boolean 
   return added.kind === "incident_position" && queued.kind === added.kind && !queued.isRiding;
 }
 
-/** Within the oldest trip, a change to its link goes ahead of a backlog of points. */
+/**
+ * A change to the link goes ahead of a backlog of points, but never ahead of a trip's end: the link
+ * of an arrival message must not show a trail that the rider did not share.
+ */
 function selectTripEntry(
   entries: readonly SequenceEntry<TripMessage>[],
 ): SequenceEntry<TripMessage> | undefined {
-  const [oldestEntry] = entries;
-  const urgentEntry = entries.find(
-    ({ value }) => value.kind === "trip_update" && value.tripId === oldestEntry?.value.tripId,
-  );
-  return urgentEntry ?? oldestEntry;
+  const entry = entries.find(({ value }) => ["trip_update", "trip_end"].includes(value.kind));
+  return entry?.value.kind === "trip_update" ? entry : entries[0];
 }
 
 export function createOutbox(options: OutboxOptions): Outbox {

@@ -43,6 +43,7 @@ export function createQueueWorker<Message extends { kind: string }, Result>(
   const { clock, queue } = options;
   let activeFlush: Promise<void> | null = null;
   let activeEntry: SequenceEntry<Message> | undefined;
+  let isFlushRequested = false;
   let cancelTimer: Unsubscribe | null = null;
 
   function scheduleFlushIn(delayMs: number): void {
@@ -69,10 +70,13 @@ export function createQueueWorker<Message extends { kind: string }, Result>(
     try {
       while (activeEntry) {
         const startedAtMs = clock.now();
-        if (!(await sendEntry(activeEntry))) {
+        isFlushRequested = false;
+        const isSettled = await sendEntry(activeEntry);
+        if (!isSettled) options.onFailure();
+        // A flush during a failed attempt may mean that the link has just returned.
+        if (!isSettled && !isFlushRequested) {
           const attemptDurationMs = Math.max(0, clock.now() - startedAtMs);
           scheduleFlushIn(RETRY_INTERVAL_MS - attemptDurationMs);
-          options.onFailure();
           return;
         }
         activeEntry = options.selectEntry();
@@ -86,6 +90,7 @@ export function createQueueWorker<Message extends { kind: string }, Result>(
   async function flush(): Promise<void> {
     cancelTimer?.();
     cancelTimer = null;
+    isFlushRequested = true;
     const entry = options.selectEntry();
     if (entry) activeFlush ??= sendEntries(entry);
     await activeFlush;

@@ -5,9 +5,8 @@ import type { BendUpdate } from "@/lib/navigation/types";
 import type { TripContext } from "../context";
 import { fetchLookaheadPath } from "./route-requests";
 
-const MIN_REQUEST_INTERVAL_MS = 3_000;
 /** Offline or without road data, the answer will not change within seconds. */
-const FAILED_REQUEST_INTERVAL_MS = 20_000;
+const RETRY_INTERVAL_MS = 20_000;
 
 /** Finds bends on the road ahead when no route is being followed. */
 export interface LookaheadGuide {
@@ -20,13 +19,12 @@ export function createLookaheadGuide({ api, clock }: TripContext): LookaheadGuid
 
   async function requestPath(origin: LatLon & { headingDeg: number }): Promise<void> {
     canRequest = false;
-    let intervalMs = MIN_REQUEST_INTERVAL_MS;
     try {
       navigator.setPath(await fetchLookaheadPath(api, origin));
+      canRequest = true;
     } catch {
-      intervalMs = FAILED_REQUEST_INTERVAL_MS;
+      clock.schedule(() => (canRequest = true), RETRY_INTERVAL_MS);
     }
-    clock.schedule(() => (canRequest = true), intervalMs);
   }
 
   return {

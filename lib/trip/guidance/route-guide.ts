@@ -9,7 +9,8 @@ import { IDLE_GUIDANCE } from "../trip-store";
 import type { Guidance, TripPlan } from "../types";
 import { fetchReroute } from "./route-requests";
 
-export const REROUTE_RETRY_MS = 10_000;
+/** Between requests, so that a rider on an unmapped road does not send one at every fix. */
+export const REROUTE_INTERVAL_MS = 10_000;
 
 /** Follows the plan's route, and replaces it when the rider has left it. */
 export interface RouteGuide {
@@ -28,13 +29,15 @@ export function createRouteGuide(
   let rerouteStatus: Guidance["rerouteStatus"] = "idle";
   let isOffRoute = false;
   let canRequest = true;
+  // A reroute adds an approach to the distance left, which must not move the rejoin point back.
+  let minRemainingM = Infinity;
 
-  async function reroute(fix: Fix, remainingM: number): Promise<void> {
+  async function reroute(fix: Fix): Promise<void> {
     canRequest = false;
     // A retry keeps the failure on screen, so that the banner does not alternate.
     if (rerouteStatus === "idle") rerouteStatus = "rerouting";
     try {
-      const route = await fetchReroute(api, plan, fix, remainingM);
+      const route = await fetchReroute(api, plan, fix, minRemainingM);
       const isStillNeeded = isOffRoute && store.getState().trip?.plan === plan;
       if (isStillNeeded) {
         navigator.setRoute(route);
@@ -46,20 +49,20 @@ export function createRouteGuide(
         }));
       }
       rerouteStatus = "idle";
-      canRequest = true;
     } catch (error) {
       rerouteStatus = isConnectionError(error) ? "offline" : "failed";
-      clock.schedule(() => (canRequest = true), REROUTE_RETRY_MS);
     }
+    clock.schedule(() => (canRequest = true), REROUTE_INTERVAL_MS);
   }
 
   return {
     addFix(fix) {
       const update = navigator.addFix(fix);
       isOffRoute = update.progress.isOffRoute;
+      minRemainingM = Math.min(minRemainingM, update.progress.remainingDistanceM);
       if (!isOffRoute) rerouteStatus = "idle";
       if (update.needsReroute && canRequest && !hasUnresolvedIncident(store.getState())) {
-        void reroute(fix, update.progress.remainingDistanceM);
+        void reroute(fix);
       }
       return { ...update, rerouteStatus };
     },

@@ -2,6 +2,7 @@ import { getData, type ApiClient } from "@/lib/api/client";
 import type { LookaheadPath, Route } from "@/lib/api/types";
 import type { Fix, LatLon } from "@/lib/geo/types";
 
+import { hasHeading } from "../heading";
 import type { TripPlan } from "../types";
 
 function formatPosition({ lat, lon }: LatLon): string {
@@ -22,7 +23,7 @@ export async function fetchReroute(
   fix: Fix,
   remainingM: number,
 ): Promise<Route> {
-  const heading = fix.headingDeg === null ? undefined : roundHeading(fix.headingDeg);
+  const heading = hasHeading(fix) ? roundHeading(fix.headingDeg) : undefined;
   const origin = { from: formatPosition(fix), heading };
   if (plan.communityRideId) {
     const path = { ride_id: plan.communityRideId };

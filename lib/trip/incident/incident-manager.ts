@@ -3,7 +3,8 @@ import type { SuspectedCrash } from "@/lib/detection/types";
 import type { Fix } from "@/lib/geo/types";
 
 import type { TripContext } from "../context";
-import { createPhoneIncident, hasUnresolvedIncident } from "./incident-state";
+import type { PhoneIncident } from "../types";
+import { createPhoneIncident, hasUnresolvedIncident, isUnresolved } from "./incident-state";
 import { createStoredIncident } from "./incident-storage";
 import { runIncident, type RunningIncident } from "./running-incident";
 
@@ -32,6 +33,11 @@ export function createIncidentManager(context: TripContext): IncidentManager {
     current = null;
   }
 
+  function queueCreation({ id, tripId, position, peakG, detectedAtMs }: PhoneIncident): void {
+    const details = { tripId, position, peakG, detectedAtMs };
+    outbox.addIncidentMessage({ kind: "incident_create", incidentId: id, ...details });
+  }
+
   return {
     stop,
     getCurrent: () => current,
@@ -41,21 +47,25 @@ export function createIncidentManager(context: TripContext): IncidentManager {
     },
     async restore() {
       const incident = await storedIncident.read();
-      if (incident) current = runIncident(context, incident, movementMonitor);
+      if (!incident) return;
+      // The incident's row may have been written when the outbox's was not.
+      const isQueued = outbox
+        .getIncidentMessages(incident.id)
+        .some(({ kind }) => kind === "incident_create");
+      if (isUnresolved(incident.status) && !incident.isDelivered && !isQueued)
+        queueCreation(incident);
+      current = runIncident(context, incident, movementMonitor);
     },
     reportCrash(tripId, crash) {
       if (hasUnresolvedIncident(store.getState())) return;
       stop();
-      const incident = createPhoneIncident(adapters.random.createUuid(), crash, clock.now());
-      const { id: incidentId, position, detectedAtMs } = incident;
-      outbox.addIncidentMessage({
-        kind: "incident_create",
-        incidentId,
+      const incident = createPhoneIncident(
+        adapters.random.createUuid(),
         tripId,
-        position,
-        peakG: crash.peakG,
-        detectedAtMs,
-      });
+        crash,
+        clock.now(),
+      );
+      queueCreation(incident);
       current = runIncident(context, incident, movementMonitor);
     },
     clear() {

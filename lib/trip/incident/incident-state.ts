@@ -27,13 +27,16 @@ export function needsHelp({ status, hasRiderCancelled }: PhoneIncident): boolean
 
 export function createPhoneIncident(
   id: string,
+  tripId: string,
   crash: SuspectedCrash,
   nowMs: number,
 ): PhoneIncident {
   const { lat, lon, accuracyM } = crash.position;
   return {
     id,
+    tripId,
     status: "countdown",
+    peakG: crash.peakG,
     position: { lat, lon, accuracyM },
     placeLabel: null,
     isCovered: isCovered(crash.position),

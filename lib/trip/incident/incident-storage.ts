@@ -9,7 +9,9 @@ import type { PhoneIncident } from "../types";
 
 const phoneIncidentSchema: z.ZodType<PhoneIncident> = z.object({
   id: z.string(),
+  tripId: z.string(),
   status: incidentStatusSchema,
+  peakG: z.number(),
   position: measuredPositionSchema,
   placeLabel: z.string().nullable(),
   isCovered: z.boolean(),

@@ -7,6 +7,7 @@ import { runSafely } from "@/lib/run-safely";
 import { scheduleInterval } from "@/lib/timing";
 
 import type { TripContext } from "../context";
+import { hasHeading } from "../heading";
 import { createProtectionAnnouncer, type ProtectionAnnouncer } from "./protection-announcer";
 import { FIX_TIMEOUT_MS, getProtectionStatus, type ProtectionInputs } from "./protection-status";
 import { createSampleRateMeter, type SampleRateMeter } from "./sample-rate-meter";
@@ -74,11 +75,13 @@ export function createProtectionMonitor(context: TripContext): ProtectionMonitor
     if (hasChanged) store.setState({ protection });
   }
 
-  function updatePosition({ lat, lon, accuracyM, headingDeg }: Fix): void {
-    isPositionCovered = isCovered({ lat, lon });
+  function updatePosition(fix: Fix): void {
+    const { lat, lon, accuracyM } = fix;
+    isPositionCovered = isCovered(fix);
     // A receiver at rest reports no heading, and the map must not swing north at each stop.
     const lastHeadingDeg = store.getState().position?.headingDeg ?? null;
-    store.setState({ position: { lat, lon, accuracyM, headingDeg: headingDeg ?? lastHeadingDeg } });
+    const headingDeg = hasHeading(fix) ? fix.headingDeg : lastHeadingDeg;
+    store.setState({ position: { lat, lon, accuracyM, headingDeg } });
     updateStatus();
   }
 

@@ -1,0 +1,116 @@
+import { START_POSITION } from "@/dev/devices/simulated-phone";
+import { scenarios } from "@/dev/scenarios/catalog";
+import { createRouteFixes } from "@/dev/scenarios/route-fixes";
+import { createSyntheticRoute, type RouteSection } from "@/dev/scenarios/synthetic-route";
+import type { Fix } from "@/lib/geo/types";
+import { createTestServices, startTestRide, type TestServices } from "@/test/helpers/test-services";
+
+const ANDROID_STORAGE_LIMIT_BYTES = 6_000_000;
+const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
+const LONG_TEST_TIMEOUT_MS = 180_000;
+
+const S_BEND: RouteSection[] = [
+  { straightM: 300 },
+  { arcDeg: 120, radiusM: 60 },
+  { straightM: 150 },
+  { arcDeg: -120, radiusM: 90 },
+];
+
+/** One fix a second at 60 km/h on a winding road, with 2 m of noise on each axis. */
+function createFixes(durationS: number) {
+  const sectionCount = Math.ceil(durationS / 45);
+  const sections = Array.from({ length: sectionCount }, () => S_BEND).flat();
+  const route = createSyntheticRoute(sections, { ...START_POSITION, headingDeg: 300 });
+  return createRouteFixes(route, { speedKmh: 60, noiseM: 2 }).slice(0, durationS);
+}
+
+/** Starts a ride whose fixes come from `ride` instead of the simulated motorcycle. */
+async function startScriptedRide() {
+  let trackingListener: (fix: Fix) => void;
+  const app = await createTestServices({
+    modifyAdapters({ location }) {
+      location.startTracking = async (listener) => void (trackingListener = listener);
+    },
+  });
+  await app.trip.startTrip(null);
+
+  async function ride(fixes: Fix[]) {
+    for (const fix of fixes) {
+      await app.advanceSeconds(1);
+      trackingListener({ ...fix, timeMs: app.clock.now() });
+    }
+  }
+  return { app, ride };
+}
+
+function getRowSizesBytes({ storedItems }: TestServices) {
+  return [...storedItems].map(([key, value]) => Buffer.byteLength(key + value));
+}
+
+test(
+  "two hours with 30 minutes offline and one kill give a complete trail and the right distance",
+  async () => {
+    const fixes = createFixes(2 * 3600);
+    const { app, ride } = await startScriptedRide();
+
+    await ride(fixes.slice(0, 1800));
+    app.fakeApi.setOnline(false);
+    await ride(fixes.slice(1800, 2700));
+    await app.restart();
+    await ride(fixes.slice(2700, 3600));
+    app.fakeApi.setOnline(true);
+    await ride(fixes.slice(3600));
+    await app.trip.endTrip();
+    await app.advanceSeconds(0);
+
+    const uploadedLats = app.fakeApi
+      .getRequests("POST /trips/{trip_id}/points")
+      .flatMap(({ body }) => (body as { points: Fix[] }).points.map(({ lat }) => lat));
+    expect(uploadedLats).toEqual(fixes.map(({ lat }) => Number(lat.toFixed(6))));
+    const distanceRatio = app.getState().summary!.distanceM / fixes.at(-1)!.trueOffsetM;
+    expect(Math.abs(distanceRatio - 1)).toBeLessThan(0.02);
+  },
+  LONG_TEST_TIMEOUT_MS,
+);
+
+test(
+  "twelve hours offline fit in Android's storage",
+  async () => {
+    const { app, ride } = await startScriptedRide();
+    app.fakeApi.setOnline(false);
+    // The simulated accelerometer would take most of the test's time, and stores nothing.
+    app.phone.kill();
+
+    await ride(createFixes(12 * 3600));
+
+    const rowSizesBytes = getRowSizesBytes(app);
+    const totalBytes = rowSizesBytes.reduce((total, size) => total + size, 0);
+    expect(app.getState().trip?.distanceM).toBeGreaterThan(700_000);
+    expect(totalBytes).toBeLessThan(ANDROID_STORAGE_LIMIT_BYTES / 2);
+    expect(Math.max(...rowSizesBytes)).toBeLessThan(ANDROID_ROW_LIMIT_BYTES);
+  },
+  LONG_TEST_TIMEOUT_MS,
+);
+
+test("no request and no storage write holds the speed", async () => {
+  const writtenValues: string[] = [];
+  const app = await startTestRide({
+    modifyAdapters({ storage }) {
+      storage.setItem = async (key, value) => void writtenValues.push(key + value);
+    },
+  });
+
+  // 83.4321 km/h is 23.17558... m/s.
+  app.phone.motorcycle.setSpeed(83.4321);
+  await app.advanceSeconds(30);
+  app.phone.motorcycle.play(scenarios.impact);
+  await app.advanceSeconds(45);
+  app.phone.motorcycle.setSpeed(83.4321);
+  await app.advanceSeconds(30);
+  await app.trip.endTrip();
+  await app.advanceSeconds(0);
+
+  expect(app.getServerIncident().value.status).toBe("cancelled_movement");
+  const recordedText = JSON.stringify([writtenValues, app.fakeApi.getRequests()]);
+  expect(recordedText).not.toMatch(/speed|mps|kmh|\b83\.4|\b23\.[12]\d/i);
+});
