@@ -35,8 +35,8 @@ class ConsoleClient:
     def post_action(self, incident_id: str, action: str) -> None:
         self._send_request("POST", f"/console/api/incidents/{incident_id}/{action}", json={})
 
-    def sign_out(self) -> None:
-        self._load_page("POST", "/console/sign-out")
+    def load_desk(self) -> None:
+        self._send_request("GET", "/console")
 
     def _load_page(self, method: str, path: str, form: dict[str, str] | None = None) -> None:
         response = self._send_request(method, path, data=form)

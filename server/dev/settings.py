@@ -1,6 +1,5 @@
 """Settings for development, tests and benchmarks."""
 
-import json
 import os
 from pathlib import Path
 
@@ -47,5 +46,5 @@ def build_environment(settings: Settings) -> dict[str, str]:
         if value is None:
             environment.pop(name.upper(), None)
         else:
-            environment[name.upper()] = value if isinstance(value, str) else json.dumps(value)
+            environment[name.upper()] = ",".join(value) if isinstance(value, list) else str(value)
     return environment

@@ -6,7 +6,7 @@ from typing import Annotated, Literal
 from flask import current_app
 from limits import parse_many
 from pydantic import AfterValidator, Field, ValidationError, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SETTINGS_EXTENSION = "settings"
 
@@ -18,6 +18,9 @@ def validate_rate_limit(value: str) -> str:
 
 # Flask-Limiter's notation, such as "5 per minute; 30 per day".
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+Origin = Annotated[
+    str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
+]
 
 
 class Settings(BaseSettings):
@@ -26,7 +29,7 @@ class Settings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     secret_key: str = Field(min_length=32, repr=False)
-    public_url: str = Field(pattern=r"^https?://[^/]+/?$")
+    public_url: Origin
     geodata_dir: Path | None = None
     tile_cache_dir: Path = Field(default_factory=lambda: Path.home() / ".cache/outrider/tiles")
     tile_cache_mb: int = Field(default=256, ge=1)
@@ -42,8 +45,8 @@ class Settings(BaseSettings):
 
     # Prefixes every Redis key and channel, so that deployments can share one Redis.
     redis_prefix: str = "outrider"
-    # Browser origins, other than public_url, that may call the API.
-    extra_origins: list[str] = []
+    # Browser origins, other than public_url, that may call the API. Separated by commas.
+    extra_origins: Annotated[list[Origin], NoDecode] = []
     # Number of reverse proxies whose X-Forwarded-For and X-Forwarded-Proto are trusted.
     trusted_proxy_count: int = Field(default=0, ge=0)
     # Maximum number of PostgreSQL connections per process.
@@ -63,10 +66,10 @@ class Settings(BaseSettings):
     def select_psycopg_driver(cls, value: str) -> str:
         return "postgresql+psycopg://" + value.partition("://")[2]
 
-    @field_validator("public_url")
+    @field_validator("extra_origins", mode="before")
     @classmethod
-    def strip_trailing_slash(cls, value: str) -> str:
-        return value.rstrip("/")
+    def split_origins(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
 def load_settings() -> Settings:

@@ -12,12 +12,18 @@ type ExceptionInfo = (
 )
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
+# gunicorn continues these messages with the URL or the client's address.
+GUNICORN_REQUEST_MESSAGES = ("Error handling request", "Invalid request")
 
 request_logger = logging.getLogger("outrider.requests")
 
 
 class RedactingFormatter(logging.Formatter):
     """Prints an exception's frames and type, but not its message, which can quote user data."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        record.exc_text = None  # Another handler may have cached the full text.
+        return super().format(record)
 
     def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802
         lines: list[str] = []
@@ -35,10 +41,19 @@ def configure_logging(level: str) -> None:
     handler.setFormatter(RedactingFormatter(LOG_FORMAT))
     logging.basicConfig(level=level, handlers=[handler], force=True)
     # gunicorn has its own handlers, which log an exception raised while a response is streamed.
-    for gunicorn_handler in logging.getLogger("gunicorn.error").handlers:
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.addFilter(redact_gunicorn_record)
+    for gunicorn_handler in gunicorn_logger.handlers:
         gunicorn_handler.setFormatter(handler.formatter)
     # At INFO, Flask-Limiter logs the client address of each refused request.
     logging.getLogger("flask-limiter").setLevel(logging.WARNING)
+
+
+def redact_gunicorn_record(record: logging.LogRecord) -> bool:
+    for prefix in GUNICORN_REQUEST_MESSAGES:
+        if str(record.msg).startswith(prefix):
+            record.msg, record.args = prefix, None
+    return True
 
 
 def init_request_log(app: Flask) -> None:

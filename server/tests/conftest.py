@@ -2,6 +2,7 @@ import contextvars
 from contextlib import ExitStack
 
 import pytest
+from flask import has_app_context
 from flask.testing import FlaskClient
 from hypothesis import settings as hypothesis_settings
 
@@ -25,7 +26,8 @@ class IsolatedClient(FlaskClient):
 
     def open(self, *args, **kwargs):
         response = contextvars.Context().run(super().open, *args, **kwargs | {"buffered": True})
-        db.session.expire_all()
+        if has_app_context():  # False while a redirect is followed.
+            db.session.expire_all()
         return response
 
 

@@ -24,6 +24,10 @@ STOP_MAX_RATE_MPS = 1.2
 # Savitzky-Golay weights: a parabola through seven fixes removes noise and keeps a hairpin.
 SMOOTHING_WEIGHTS = np.array([-2, 3, 6, 7, 6, 3, -2]) / 21
 SMOOTHING_MAX_INTERVAL_S = 1.5
+# Multiples of the track's median correction, which measures its noise.
+MAX_CORRECTION_FACTOR = 3
+MIN_STEP_FACTOR = 5
+MAX_MIN_STEP_M = 25
 TRAIL_TOLERANCE_M = 3
 
 
@@ -31,7 +35,7 @@ def clean_track(track: Track) -> list[LatLon]:
     """Return the positions without inaccurate fixes, outliers, noise and drift at stops."""
     track = drop_inaccurate_fixes(track)
     if len(track) >= 3:
-        track = drop_stops(smooth_positions(drop_outliers(track)))
+        track = remove_noise(drop_outliers(track))
     return get_positions(track)
 
 
@@ -70,6 +74,27 @@ def smooth_positions(track: Track) -> Track:
     centre_indices = np.flatnonzero(is_dense) + window_size // 2
     smoothed[centre_indices, POSITION] = windows[is_dense, POSITION] @ SMOOTHING_WEIGHTS
     return smoothed
+
+
+def remove_noise(track: Track) -> Track:
+    """Smooth and thin the track in proportion to its noise, so an exact track stays as it is."""
+    smoothed = smooth_positions(track)
+    corrections_m = get_distances_m(track, smoothed)
+    noise_m = float(np.median(corrections_m))
+    # A correction far above the typical one is the apex of a hairpin, not noise.
+    is_noise = corrections_m <= MAX_CORRECTION_FACTOR * noise_m
+    moving = drop_stops(np.where(is_noise[:, np.newaxis], smoothed, track))
+    return drop_short_steps(moving, min(MIN_STEP_FACTOR * noise_m, MAX_MIN_STEP_M))
+
+
+def drop_short_steps(track: Track, min_step_m: float) -> Track:
+    """Keep about one fix per `min_step_m`, and the last: noise lengthens short steps the most."""
+    if min_step_m == 0:
+        return track
+    step_indices = np.cumsum(get_distances_m(track[:-1], track[1:])) // min_step_m
+    is_kept = np.append(True, np.diff(step_indices, prepend=0) > 0)
+    is_kept[-1] = True
+    return track[is_kept]
 
 
 def drop_stops(track: Track) -> Track:

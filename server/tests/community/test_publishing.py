@@ -1,9 +1,8 @@
-import numpy as np
 import pytest
 import shapely
 
 from dev.sample_data import EZE, MONACO, ROQUEBRUNE
-from dev.tracks import sample_line
+from dev.tracks import add_noise, sample_line
 from outrider.geometry import METRES_PER_DEGREE, decode_polyline, get_distance_m, get_length_m
 from outrider.routing.service import plan_routes
 from outrider.schemas import RouteMode
@@ -44,11 +43,6 @@ def record_trip(rider, line, **columns):
 
 def publish_trip(client, trip):
     return client.post("/community-rides", json={"trip_id": trip.id, "title": "Corniche"})
-
-
-def add_noise(line, sigma_m):
-    noise_deg = np.random.default_rng(1).normal(0, sigma_m / METRES_PER_DEGREE, (len(line), 2))
-    return (np.array(line) + noise_deg).tolist()
 
 
 def test_first_and_last_500_m_are_stripped(rider, rider_client, line):
