@@ -23,7 +23,7 @@ const OPEN_SKY_ACCURACY_M = 4;
 /** Longer than a 50 Hz sampling interval, so that a pulse is sampled at any phase. */
 const PULSE_DURATION_S = 0.06;
 
-interface MotionOptions {
+export interface MotionOptions {
   speedKmh: number;
   /** Roll from upright. */
   tiltDeg?: number;

@@ -1,7 +1,7 @@
 import type { Route } from "@/lib/api/types";
 import { getDestinationPoint } from "@/lib/geo/distance";
-import { getPointAt, measureLine } from "@/lib/geo/measured-line";
-import { decodePolyline } from "@/lib/geo/polyline";
+import { getPointAt, measureLine, sliceLine } from "@/lib/geo/measured-line";
+import { decodePolyline, encodePolyline } from "@/lib/geo/polyline";
 import type { Fix, LatLon } from "@/lib/geo/types";
 import { KMH_PER_MPS } from "@/lib/math";
 
@@ -51,4 +51,27 @@ export function createRouteFixes(route: Pick<Route, "polyline">, options: RideOp
     offsetM = Math.min(line.lengthM, offsetM + speedMps);
   }
   return fixes;
+}
+
+export interface WrongTurn {
+  /** Where the fixes start, and where they leave the route. */
+  startM: number;
+  junctionM: number;
+  turnDeg: number;
+}
+
+/** Follows `route` to the junction and leaves it for 300 m. Offsets count from the junction. */
+export function createWrongTurnFixes(
+  route: Pick<Route, "polyline">,
+  { startM, junctionM, turnDeg }: WrongTurn,
+  options: RideOptions,
+): RouteFix[] {
+  const line = measureLine(decodePolyline(route.polyline));
+  const junction = getPointAt(line, junctionM);
+  const end = getDestinationPoint(junction, 300, junction.headingDeg + turnDeg);
+  const polyline = encodePolyline([...sliceLine(line, startM, junctionM), end]);
+  return createRouteFixes({ polyline }, options).map((fix) => ({
+    ...fix,
+    trueOffsetM: fix.trueOffsetM - (junctionM - startM),
+  }));
 }

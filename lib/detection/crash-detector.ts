@@ -1,4 +1,4 @@
-import { isValidFix } from "@/lib/geo/fix";
+import { isValidFix, isValidTime } from "@/lib/geo/fix";
 import type { Fix } from "@/lib/geo/types";
 
 import { FixHistory } from "./fix-history";
@@ -18,7 +18,7 @@ const RETENTION_MS = REST_WINDOW_MS + MAX_TILTED_REST_DELAY_MS + 10 * FRAME_MS;
 const MAX_AXIS_G = 1_000;
 
 function isValidSample({ timeMs, x, y, z }: AccelerometerSample): boolean {
-  return Number.isFinite(timeMs) && Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) < MAX_AXIS_G;
+  return isValidTime(timeMs) && Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) < MAX_AXIS_G;
 }
 
 /**
@@ -35,7 +35,7 @@ export function createCrashDetector(): CrashDetector {
 
   function addSample(sample: AccelerometerSample): SuspectedCrash | null {
     if (!isValidSample(sample)) return null;
-    const timeMs = timeline.mapSampleTime(sample.timeMs);
+    const timeMs = timeline.addPrimaryInput(sample.timeMs);
     const frameTimeMs = getFrameTime(timeMs);
 
     if (currentFrame && frameTimeMs <= currentFrame.timeMs) {
@@ -54,7 +54,7 @@ export function createCrashDetector(): CrashDetector {
 
   function addFix(fix: Fix): SuspectedCrash | null {
     if (!isValidFix(fix)) return null;
-    const timeMs = timeline.mapFixTime(fix.timeMs);
+    const timeMs = timeline.addSecondaryInput(fix.timeMs);
     track.add({ ...fix, timeMs });
 
     // Fixes alone confirm an impact that stopped the accelerometer.

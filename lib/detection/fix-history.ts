@@ -15,7 +15,10 @@ import { TimeSeries } from "./time-series";
 
 export interface SpeedReading {
   timeMs: number;
+  /** Measured by the receiver, or else derived from positions. */
   speedMps: number;
+  /** The receiver's own value, which may mean "unknown". */
+  reportedMps: number | null;
   /** Whether the fix that it came from is accurate. */
   isAccurate: boolean;
 }
@@ -61,7 +64,13 @@ export class FixHistory {
 
     const speedMps = getReportedSpeedMps(fix) ?? this.deriveSpeedMps(fix);
     this.fixes.add(fix);
-    if (speedMps !== null) this.speeds.add({ timeMs, speedMps, isAccurate: isAccurateFix(fix) });
+    if (speedMps === null) return;
+    this.speeds.add({
+      timeMs,
+      speedMps,
+      reportedMps: fix.speedMps,
+      isAccurate: isAccurateFix(fix),
+    });
   }
 
   /** The last known speed at `timeMs`, held through a gap in the fixes. */

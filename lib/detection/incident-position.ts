@@ -27,7 +27,7 @@ export function getIncidentPosition(
   }
 
   // A trigger needs a speed, so there is a fix.
-  const { lat, lon, accuracyM, timeMs } = track.fixes.getLatest(window.endMs)!;
+  const { lat, lon, accuracyM, timeMs } = track.fixes.getLatest(Infinity)!;
   const unobservedS = (Math.max(0, triggerMs - timeMs) + MAX_STILLNESS_DELAY_MS) / 1000;
   const speedMps = Math.max(track.getSpeedBeforeMps(triggerMs), RIDING_SPEED_MPS);
   return { lat, lon, accuracyM: accuracyM + speedMps * unobservedS };

@@ -18,15 +18,18 @@ import {
   STEADY_RIDING_DISTANCE_M,
   STEADY_RIDING_MS,
 } from "./thresholds";
+import { Timeline } from "./timeline";
 import type { MovementMonitor, MovementReport } from "./types";
 
 /** Reported when too few fixes confirm a position, so that one outlier cannot cancel a rescue. */
 const UNCONFIRMED_ACCURACY_M = 2 * MAX_ACCURATE_ERROR_M;
 
 export function createMovementMonitor(): MovementMonitor {
+  const timeline = new Timeline();
   const track = new FixHistory(ACCURACY_HISTORY_MS);
 
-  function getReport(nowMs: number): MovementReport | null {
+  function getReport(clockMs: number): MovementReport | null {
+    const nowMs = timeline.getTimelineTime(clockMs);
     const recentFixes = track.fixes.getRange(nowMs - POSITION_MEDIAN_MS, nowMs);
     if (recentFixes.length === 0) return null;
 
@@ -61,7 +64,7 @@ export function createMovementMonitor(): MovementMonitor {
 
   return {
     addFix(fix) {
-      if (isValidFix(fix)) track.add(fix);
+      if (isValidFix(fix)) track.add({ ...fix, timeMs: timeline.addPrimaryInput(fix.timeMs) });
     },
     getReport,
   };

@@ -72,7 +72,9 @@ export function isStill(window: RestWindow): boolean {
 
   // Positions drift even when they claim to be accurate. The measured speed then settles it.
   const hasGoodReception = accurateFixes.length >= NOMINAL_FIX_COUNT * PREVAILING_SHARE;
-  const medianSpeedMps = getMedian(window.speeds.map(({ speedMps }) => speedMps));
+  const medianSpeedMps = getMedian(
+    window.speeds.map(({ speedMps, reportedMps }) => (reportedMps === 0 ? 0 : speedMps)),
+  );
   return !hasGoodReception || medianSpeedMps < STATIONARY_SPEED_MPS;
 }
 

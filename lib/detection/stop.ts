@@ -1,4 +1,4 @@
-import { type FixHistory, isRidingSpeed } from "./fix-history";
+import { type FixHistory, isRidingSpeed, type SpeedReading } from "./fix-history";
 import { MAX_ABRUPT_STOP_DELAY_MS, STOPPED_SPEED_MPS } from "./thresholds";
 
 export interface Stop {
@@ -9,9 +9,8 @@ export interface Stop {
 
 /** The stop that directly follows the event at `eventMs`, if the fixes show one. */
 export function findStopAfter(track: FixHistory, eventMs: number): Stop | null {
-  const readings = track.speeds.getRange(
-    eventMs - MAX_ABRUPT_STOP_DELAY_MS,
-    eventMs + MAX_ABRUPT_STOP_DELAY_MS,
+  const readings = trustReportedZeros(
+    track.speeds.getRange(eventMs - MAX_ABRUPT_STOP_DELAY_MS, eventMs + MAX_ABRUPT_STOP_DELAY_MS),
   );
   const riding = readings.findLast(isRidingSpeed);
   if (!riding) return null;
@@ -25,4 +24,18 @@ export function findStopAfter(track: FixHistory, eventMs: number): Stop | null {
     decelerationMps2: (riding.speedMps - stopped.speedMps) / durationS,
     isAccurate: riding.isAccurate && stopped.isAccurate,
   };
+}
+
+/**
+ * A receiver that measured a speed seconds ago and reports 0 from then on has stopped. The speed
+ * derived from its positions would let one jump of a few metres hide that.
+ */
+function trustReportedZeros(readings: SpeedReading[]): SpeedReading[] {
+  const lastMeasured = readings.findLast(({ reportedMps }) => (reportedMps ?? 0) > 0);
+  if (!lastMeasured) return readings;
+  return readings.map((reading) =>
+    reading.timeMs > lastMeasured.timeMs && reading.reportedMps === 0
+      ? { ...reading, speedMps: 0 }
+      : reading,
+  );
 }

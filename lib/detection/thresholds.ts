@@ -48,9 +48,9 @@ export const EMERGENCY_BRAKING_MPS2 = 7;
 
 /** Averages out bends, braking and bumps, and leaves the direction of gravity when upright. */
 export const UPRIGHT_REFERENCE_MS = 20_000;
-/** Braking at 1 g turns the measured gravity by 45°. A fallen motorcycle lies near 90°. */
+/** No riding position gives this. A fallen motorcycle lies near 90°, or less on its panniers. */
 export const TIP_OVER_DEG = 60;
-/** More than any lean on a side stand or a slope. */
+/** Only braking at 1 g turns the measured gravity this far. Hard manoeuvres reach about 35°. */
 export const TILTED_DEG = 45;
 /** Vibration can turn the mean of one second. A fall stays tilted through its slide. */
 export const TIP_OVER_PERSISTENCE_MS = 5_000;
@@ -91,7 +91,7 @@ export const STEADY_RIDING_DISTANCE_M = 40;
 
 // Clock
 
-/** Samples come in batches about a second late. An older one means that the clock was set back. */
-export const MAX_SAMPLE_DELAY_MS = 10_000;
+/** Inputs come in batches about a second late. An older one means that the clock was set back. */
+export const MAX_INPUT_DELAY_MS = 10_000;
 /** Both sensors silent for longer means that the clock was set forward or the app was suspended. */
 export const MAX_INPUT_GAP_MS = 60_000;

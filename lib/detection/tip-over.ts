@@ -1,5 +1,3 @@
-import { getMedian } from "@/lib/math";
-
 import { isRidingSpeed } from "./fix-history";
 import { type Frame, FRAME_MS } from "./frame";
 import {
@@ -25,7 +23,7 @@ import {
 import type { TimeSeries } from "./time-series";
 import { getAngleDeg, getMeanVector, type Vector } from "./vector";
 
-/** A second in which gravity turned past TIP_OVER_DEG from its direction of the previous 20 s. */
+/** A second in which gravity turned past TILTED_DEG from its direction of the previous 20 s. */
 export interface Rotation {
   timeMs: number;
   upright: Vector;
@@ -40,8 +38,8 @@ export function findRotation(frames: TimeSeries<Frame>, frame: Frame): Rotation 
 
   const upright = getMeanVector(earlierFrames.map(({ mean }) => mean));
   const hasCrossedThreshold =
-    getAngleDeg(frame.mean, upright) > TIP_OVER_DEG &&
-    getAngleDeg(previousFrame.mean, upright) <= TIP_OVER_DEG;
+    getAngleDeg(frame.mean, upright) > TILTED_DEG &&
+    getAngleDeg(previousFrame.mean, upright) <= TILTED_DEG;
   return hasCrossedThreshold ? { timeMs, upright } : null;
 }
 
@@ -56,19 +54,25 @@ export function findTipOverTime(
     .find(
       (rotation) =>
         isTiltedAtRest(window, rotation.upright) &&
-        isPersistent(history, rotation) &&
+        isComplete(history, rotation) &&
         isAtRidingSpeed(history, rotation) &&
         !hasRideContinued(history, rotation, window),
     );
   return tipOver?.timeMs ?? null;
 }
 
-function isPersistent({ frames }: SensorHistory, { timeMs, upright }: Rotation): boolean {
-  const slideFrames = frames.getRange(
-    timeMs - FRAME_MS,
-    timeMs - FRAME_MS + TIP_OVER_PERSISTENCE_MS,
+/**
+ * A sliding motorcycle bounces, and may pass TIP_OVER_DEG only when it has nearly stopped. So the
+ * rotation dates from TILTED_DEG, while the speed is still there, and must complete later.
+ */
+function isComplete({ frames }: SensorHistory, { timeMs, upright }: Rotation): boolean {
+  const startMs = timeMs - FRAME_MS;
+  const getMeans = (durationMs: number) =>
+    frames.getRange(startMs, startMs + durationMs).map(({ mean }) => mean);
+  return (
+    getAngleDeg(getMeanVector(getMeans(TIP_OVER_PERSISTENCE_MS)), upright) > TILTED_DEG &&
+    getMeans(MAX_SLIDE_MS).some((mean) => getAngleDeg(mean, upright) > TIP_OVER_DEG)
   );
-  return getMedian(slideFrames.map(({ mean }) => getAngleDeg(mean, upright))) > TILTED_DEG;
 }
 
 /**

@@ -32,7 +32,7 @@ function getLeadDistanceM({ minDistanceM, timeS }: Lead, speedMps: number): numb
 /** Decides when to speak the steps of one route: once in advance, and once at the turn. */
 export class Announcer {
   private readonly spokenIds = new Set<string>();
-  private lastSpokenMs = -Infinity;
+  private lastSpoken: { stage: Stage; timeMs: number } | null = null;
 
   /** `idPrefix` keeps the ids of successive routes apart. */
   constructor(
@@ -44,7 +44,7 @@ export class Announcer {
     const { nextStepIndex, nextStepDistanceM, offsetM } = progress;
     if (progress.hasArrived) return this.announce(this.steps.length - 1, "arrive", rider);
 
-    const isSpeaking = Math.abs(rider.timeMs - this.lastSpokenMs) < SPEECH_DURATION_S * 1000;
+    const isSpeaking = this.getSpokenStage(rider.timeMs) !== null;
     const isUrgent = nextStepDistanceM <= getLeadDistanceM(URGENT_LEAD, rider.speedMps);
     if ((isSpeaking || isAudioBusy) && !isUrgent) return null;
 
@@ -67,6 +67,13 @@ export class Announcer {
       : null;
   }
 
+  /** The stage of the announcement that is still being spoken at `timeMs`. */
+  getSpokenStage(timeMs: number): Stage | null {
+    if (!this.lastSpoken) return null;
+    const elapsedS = Math.abs(timeMs - this.lastSpoken.timeMs) / 1000;
+    return elapsedS < SPEECH_DURATION_S ? this.lastSpoken.stage : null;
+  }
+
   private announce(
     stepIndex: number,
     stage: Stage,
@@ -77,7 +84,7 @@ export class Announcer {
     const step = this.steps[stepIndex];
     if (!step || this.spokenIds.has(id)) return null;
     this.spokenIds.add(id);
-    this.lastSpokenMs = rider.timeMs;
+    this.lastSpoken = { stage, timeMs: rider.timeMs };
 
     if (stage === "arrive") return { id, step, followingSteps: [], text: getArrivalText(step) };
     if (stage === "advance") {

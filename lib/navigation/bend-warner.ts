@@ -14,7 +14,9 @@ const SIDE_FRICTION = 0.35;
 const SPEED_TOLERANCE = 1.1;
 const HAIRPIN = { minAngleDeg: 135, maxRadiusM: 40 };
 /** The length of a warning's audio clip. Bends that qualify meanwhile form the next series. */
-export const WARNING_DURATION_MS = 3_000;
+const WARNING_DURATION_MS = 3_000;
+/** A bend this many seconds ahead interrupts a turn instruction. A later one lets it finish. */
+const URGENT_TIME_S = 8;
 /** Two lines over the same road share its nodes, so an apex of one lies this near to the other. */
 const SAME_BEND_DISTANCE_M = 10;
 
@@ -50,12 +52,16 @@ export class BendWarner {
     });
   }
 
-  update(tracker: LineTracker, rider: RiderState): BendUpdate {
+  update(tracker: LineTracker, rider: RiderState, isTurnBeingSpoken = false): BendUpdate {
     if (tracker.isOffLine) return NO_BEND_UPDATE;
     const { offsetM } = tracker;
     this.warnedBends = this.warnedBends.filter(({ bend }) => bend.end_m >= offsetM);
     const canWarn = tracker.isMatched && !this.isWarningPlaying(rider.timeMs);
-    const newWarning = canWarn ? this.warnOfBendsAhead(offsetM, rider) : null;
+    const bends = canWarn ? this.findQualifyingBends(offsetM, rider.speedMps) : [];
+    const [nearestBend] = bends;
+    const maxDistanceM = isTurnBeingSpoken ? URGENT_TIME_S * rider.speedMps : Infinity;
+    const isDue = nearestBend !== undefined && nearestBend.start_m - offsetM <= maxDistanceM;
+    const newWarning = isDue ? createWarning(this.addSeries(bends, rider.timeMs), offsetM) : null;
     return { activeWarning: createWarning(this.warnedBends, offsetM), newWarning };
   }
 
@@ -63,21 +69,23 @@ export class BendWarner {
     return Math.abs(timeMs - this.lastWarningMs) < WARNING_DURATION_MS;
   }
 
-  private warnOfBendsAhead(offsetM: number, rider: RiderState): BendWarning | null {
-    const speedKmh = rider.speedMps * KMH_PER_MPS;
-    const series = this.bends
+  private findQualifyingBends(offsetM: number, speedMps: number): Bend[] {
+    return this.bends
       .slice(this.countBendsUntil(offsetM), this.countBendsUntil(offsetM + WARNING_DISTANCE_M))
-      .filter((bend) => speedKmh > getAdvisorySpeedKmh(bend.radius_m) * SPEED_TOLERANCE)
-      .filter((bend) => !this.warnedBends.some((warned) => warned.bend === bend))
-      .map((bend) => ({ bend, warningId: `bend-${this.warningCount + 1}` }));
-    if (series.length === 0) return null;
+      .filter(
+        (bend) => speedMps * KMH_PER_MPS > getAdvisorySpeedKmh(bend.radius_m) * SPEED_TOLERANCE,
+      )
+      .filter((bend) => !this.warnedBends.some((warned) => warned.bend === bend));
+  }
 
-    this.warningCount++;
-    this.lastWarningMs = rider.timeMs;
+  private addSeries(bends: Bend[], timeMs: number): WarnedBend[] {
+    const warningId = `bend-${++this.warningCount}`;
+    const series = bends.map((bend) => ({ bend, warningId }));
+    this.lastWarningMs = timeMs;
     this.warnedBends = [...this.warnedBends, ...series].sort(
       (first, second) => first.bend.start_m - second.bend.start_m,
     );
-    return createWarning(series, offsetM);
+    return series;
   }
 
   private countBendsUntil(offsetM: number): number {

@@ -13,7 +13,7 @@ const WINDOW_MARGIN_M = 30;
 /** The error of the previous match. Half of the distance travelled is added to it. */
 const OFFSET_ERROR_M = 6;
 /** Outlasts a burst of reflected signals, and still reroutes within 10 s of a wrong turn. */
-const OFF_LINE_FIX_COUNT = 4;
+const OFF_LINE_FIX_COUNT = 3;
 /** Below riding speed and this near to the line, the rider is at a fuel station or in a car park. */
 const FORECOURT_DISTANCE_M = 100;
 /** A rider who follows the line this far has rejoined it, and did not merely cross it. */

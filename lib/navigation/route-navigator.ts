@@ -53,7 +53,10 @@ export function createRouteNavigator(initialRoute: Route): RouteNavigator {
     const progress = getProgress();
     // A rider who rejoins at an earlier point needs those steps again.
     if (progress.nextStepIndex < previousStepIndex) resetAnnouncer();
-    const bendUpdate = hasArrived ? NO_BEND_UPDATE : bendWarner.update(tracker, rider);
+    const isTurnBeingSpoken = announcer.getSpokenStage(rider.timeMs) === "turn";
+    const bendUpdate = hasArrived
+      ? NO_BEND_UPDATE
+      : bendWarner.update(tracker, rider, isTurnBeingSpoken);
     const announcement =
       tracker.isMatched || hasArrived
         ? announcer.update(progress, rider, bendWarner.isWarningPlaying(rider.timeMs))

@@ -9,7 +9,7 @@ export interface RouteProgress {
   offsetM: number;
   remainingDistanceM: number;
   remainingDurationS: number;
-  /** Index into `route.steps` of the next manoeuvre. */
+  /** Index into `route.steps` of the next manoeuvre, or of the one under way (at 0 m). */
   nextStepIndex: number;
   nextStepDistanceM: number;
   isOffRoute: boolean;
