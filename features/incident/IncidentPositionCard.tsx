@@ -48,7 +48,7 @@ export function IncidentPositionCard({ incident }: { incident: PhoneIncident }):
 }
 
 const styles = StyleSheet.create({
-  map: { height: 100 },
+  map: { height: 120 },
   footer: {
     flexDirection: "row",
     gap: spacing.md,

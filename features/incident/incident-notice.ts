@@ -35,7 +35,11 @@ export function getIncidentNotice(incident: PhoneIncident): IncidentNotice {
     case "cancelled_by_rider":
       return getCancelledNotice(incident, "Glad you’re OK", "You cancelled the alert.");
     case "cancelled_movement":
-      return getCancelledNotice(incident, "You’re moving again", "So we cancelled the alert.");
+      return getCancelledNotice(
+        incident,
+        "You’re moving again",
+        "We cancelled the alert because you moved.",
+      );
     case "closed_ok":
       return {
         badge: { label: "Alert closed", tone: "greenDark", icon: "check-bold" },
@@ -75,7 +79,7 @@ function getCallMessage({ calls }: PhoneIncident): string {
 
 function getRescueMessage({ hasRiderCancelled, isCancelPending }: PhoneIncident): string {
   if (!hasRiderCancelled) {
-    return "They have your position. Stay still, and keep your helmet on if you can breathe freely.";
+    return "They have your position. Stay still if it’s safe, and keep your phone close.";
   }
   return isCancelPending
     ? "We’ll tell the response desk you’re OK as soon as we can reach it. Rescue may still arrive."

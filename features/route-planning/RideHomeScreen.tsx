@@ -1,9 +1,8 @@
 import { router } from "expo-router";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BaseMap } from "@/components/map/BaseMap";
-import { COVERED_AREA_CAMERA } from "@/components/map/cameras";
 import { MapScreen, PANEL_OVERLAP } from "@/components/map/MapScreen";
 import { PositionMarker } from "@/components/map/markers";
 import { useFollowCamera } from "@/components/map/use-follow-camera";
@@ -18,30 +17,22 @@ import { useLocationBlock } from "@/features/protection/location-block";
 import { LocationBlockCard } from "@/features/protection/LocationBlockCard";
 import { ProtectionBadge } from "@/features/protection/ProtectionBadge";
 import type { LatLon } from "@/lib/geo/types";
-import type { MapCamera } from "@/lib/map/types";
 import { ROUTE_MODE_OPTIONS, ROUTE_MODES } from "@/lib/route-modes";
 import { useAdapters, useTripState } from "@/lib/services-context";
 import { colors, radii, shadows, sizes, spacing } from "@/lib/theme";
 
 import { createEndParams, DROPPED_PIN_NAME } from "./route-params";
 import { StartRideButton } from "./StartRideButton";
+import { useHomeCamera } from "./use-home-camera";
 import { usePlanningPreferences } from "./use-planning-preferences";
 import { usePositionWatch } from "./use-position-watch";
-
-const HOME_ZOOM = 15;
 
 export function RideHomeScreen(): ReactElement {
   usePositionWatch();
   const { vibration } = useAdapters();
   const position = useTripState((state) => state.position);
   const locationBlock = useLocationBlock();
-  const { camera, isFollowing, stopFollowing, recenter } = useFollowCamera(
-    useMemo<MapCamera>(
-      () =>
-        position ? { kind: "center", center: position, zoom: HOME_ZOOM } : COVERED_AREA_CAMERA,
-      [position],
-    ),
-  );
+  const { camera, isFollowing, stopFollowing, recenter } = useFollowCamera(useHomeCamera(position));
 
   function openRouteTo(destination: LatLon): void {
     vibration.playHaptic("tap");

@@ -1,13 +1,11 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 
-import { getData } from "@/lib/api/client";
-import type { PlaceDescription } from "@/lib/api/types";
 import type { LatLon } from "@/lib/geo/types";
-import { useServices, useTripState } from "@/lib/services-context";
+import { useTripState } from "@/lib/services-context";
 import type { Destination } from "@/lib/trip/types";
 
 import { DROPPED_PIN_NAME, parseRouteEnd, type RouteEnd, type RouteParams } from "./route-params";
+import { usePlaceDescription } from "./use-place-description";
 import { usePositionWatch } from "./use-position-watch";
 
 export interface RouteEnds {
@@ -47,13 +45,4 @@ function useFirstPosition(): LatLon | null {
   const position = useTripState((state) => firstPosition ?? state.position);
   if (position !== firstPosition) setFirstPosition(position);
   return position;
-}
-
-function usePlaceDescription(position: LatLon | null): PlaceDescription | undefined {
-  const { api } = useServices();
-  const query = position && { lat: position.lat, lon: position.lon };
-  return useQuery({
-    queryKey: ["reverse", query],
-    queryFn: query ? () => getData(api.GET("/reverse", { params: { query } })) : skipToken,
-  }).data;
 }
