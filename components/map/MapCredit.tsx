@@ -7,7 +7,7 @@ import { colors, fonts, radii, spacing } from "@/lib/theme";
 /** On the right, because Apple and Google draw their own notice on the left. */
 export function MapCredit({ bottomInset = 0 }: { bottomInset?: number }): ReactElement {
   return (
-    <View style={[styles.credit, { bottom: bottomInset + spacing.sm }]}>
+    <View style={[styles.credit, { bottom: bottomInset + spacing.xs }]}>
       <Text variant="tab" color="textBody" maxFontSizeMultiplier={1} style={styles.text}>
         © OpenStreetMap
       </Text>

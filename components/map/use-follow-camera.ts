@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 
+import { getDistanceM } from "@/lib/geo/distance";
 import type { MapCamera } from "@/lib/map/types";
 
 export interface FollowCamera {
@@ -9,12 +10,23 @@ export interface FollowCamera {
   recenter(): void;
 }
 
-/** Passes the memoised `liveCamera` to the map, except between a gesture and `recenter`. */
-export function useFollowCamera(liveCamera: MapCamera): FollowCamera {
+/**
+ * Passes the memoised `liveCamera` to the map, except from a gesture until `recenter`, or until
+ * the live camera has moved `resumeDistanceM`.
+ */
+export function useFollowCamera(liveCamera: MapCamera, resumeDistanceM = Infinity): FollowCamera {
   const [heldCamera, setHeldCamera] = useState<MapCamera | null>(null);
   // A stationary rider's camera is unchanged, and only a new object moves the map back.
   const [recenterCount, setRecenterCount] = useState(0);
   const camera = useMemo(() => ({ ...liveCamera, recenterCount }), [liveCamera, recenterCount]);
+
+  if (
+    heldCamera?.kind === "center" &&
+    liveCamera.kind === "center" &&
+    getDistanceM(heldCamera.center, liveCamera.center) > resumeDistanceM
+  ) {
+    setHeldCamera(null);
+  }
 
   return {
     camera: heldCamera ?? camera,

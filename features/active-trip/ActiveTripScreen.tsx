@@ -13,6 +13,9 @@ import { RidePanel } from "./RidePanel";
 import { RidingMap } from "./RidingMap";
 import { useRidingCamera } from "./use-riding-camera";
 
+/** A glove that brushes the map must not leave it behind for the rest of the ride. */
+const RESUME_FOLLOWING_DISTANCE_M = 300;
+
 export function ActiveTripScreen(): ReactElement | null {
   const activeTrip = useTripState((state) => state.trip);
   return activeTrip && <RunningRide activeTrip={activeTrip} />;
@@ -20,7 +23,7 @@ export function ActiveTripScreen(): ReactElement | null {
 
 function RunningRide({ activeTrip }: { activeTrip: ActiveTrip }): ReactElement {
   const { adapters, trip } = useServices();
-  const follow = useFollowCamera(useRidingCamera());
+  const follow = useFollowCamera(useRidingCamera(), RESUME_FOLLOWING_DISTANCE_M);
   const { isMuted } = activeTrip;
   useEffect(() => adapters.system.keepScreenAwake(), [adapters.system]);
 

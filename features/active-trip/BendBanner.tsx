@@ -20,7 +20,7 @@ function getBendAppearance({ bend, isHairpin, bendCount }: BendWarning): {
   const icon = isHairpin
     ? (`arrow-u-down-${bend.direction}-bold` as const)
     : (`arrow-${bend.direction}-top-bold` as const);
-  if (bendCount > 1) return { icon, label: `${bendCount} bends, ${bend.direction} first` };
+  if (bendCount > 1) return { icon, label: `${bendCount} bends` };
   return { icon, label: `${isHairpin ? "Hairpin" : "Bend"} ${bend.direction}` };
 }
 

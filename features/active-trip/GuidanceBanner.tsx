@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 
-import type { IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsCompact } from "@/components/ui/use-is-compact";
@@ -11,16 +10,11 @@ import { useTripState } from "@/lib/services-context";
 import type { Guidance, TripPlan } from "@/lib/trip/types";
 
 import { getManeuverIcon, getManeuverLabel } from "./maneuvers";
+import { MessageBanner, type BannerMessage } from "./MessageBanner";
 import { BannerText, LargeQuantity, RidingBanner } from "./RidingBanner";
 import { StepListSheet } from "./StepListSheet";
 
-interface GuidanceMessage {
-  icon: IconName;
-  title: string;
-  detail: string;
-}
-
-const REROUTE_MESSAGES: Record<Exclude<Guidance["rerouteStatus"], "idle">, GuidanceMessage> = {
+const REROUTE_MESSAGES: Record<Exclude<Guidance["rerouteStatus"], "idle">, BannerMessage> = {
   rerouting: { icon: "sync", title: "Rerouting", detail: "Finding a way from here" },
   offline: {
     icon: "cloud-off-outline",
@@ -34,7 +28,7 @@ const REROUTE_MESSAGES: Record<Exclude<Guidance["rerouteStatus"], "idle">, Guida
   },
 };
 
-const NO_FIX_MESSAGE: GuidanceMessage = {
+const NO_FIX_MESSAGE: BannerMessage = {
   icon: "crosshairs",
   title: "Finding you",
   detail: "Directions start with GPS",
@@ -99,27 +93,6 @@ function ManeuverBanner({ step, distanceM, destinationName }: ManeuverBannerProp
           numberOfLines={2}
         >
           {getManeuverLabel(step, destinationName)}
-        </Text>
-      </BannerText>
-    </RidingBanner>
-  );
-}
-
-function MessageBanner({
-  icon,
-  title,
-  detail,
-  tone = "navySolid",
-}: GuidanceMessage & { tone?: "navySolid" | "greenSolid" }): ReactElement {
-  const isCompact = useIsCompact();
-  return (
-    <RidingBanner accessible role="status" icon={icon} tone={tone}>
-      <BannerText>
-        <Text variant={isCompact ? "value" : "screenTitle"} color="textOnDark">
-          {title}
-        </Text>
-        <Text variant={isCompact ? "bodyStrong" : "ridingStatus"} color="textOnDark">
-          {detail}
         </Text>
       </BannerText>
     </RidingBanner>

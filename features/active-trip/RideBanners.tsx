@@ -10,6 +10,7 @@ import type { ActiveTrip } from "@/lib/trip/types";
 
 import { BendBanner } from "./BendBanner";
 import { GuidanceBanner } from "./GuidanceBanner";
+import { MessageBanner } from "./MessageBanner";
 
 /** Beyond this distance the rider is under way, and start-of-ride notices leave the map. */
 const SETTING_OFF_DISTANCE_M = 200;
@@ -31,16 +32,8 @@ function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElem
 
   if (bendWarning) return <BendBanner warning={bendWarning} />;
   if (problem && PROBLEM_TEXTS[problem].stopsDetection) {
-    const { icon, explanation } = PROBLEM_TEXTS[problem];
-    return (
-      <Notice
-        tone="red"
-        icon={icon}
-        title="You’re not protected"
-        message={explanation}
-        style={styles.notice}
-      />
-    );
+    const { icon, label } = PROBLEM_TEXTS[problem];
+    return <MessageBanner tone="redSolid" icon={icon} title="Not protected" detail={label} />;
   }
   if (activeTrip.distanceM > SETTING_OFF_DISTANCE_M) return null;
   if (activeTrip.shareUrl && failedMessages.length > 0) {

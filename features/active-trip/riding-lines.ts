@@ -1,7 +1,7 @@
 import { createBendLines, createRouteLines, ROUTE_WIDTHS } from "@/components/map/route-lines";
 import type { Route, Step } from "@/lib/api/types";
 import { getDestinationPoint } from "@/lib/geo/distance";
-import { getPointAt, sliceLine, type MeasuredLine } from "@/lib/geo/measured-line";
+import { getPointAt, sliceLine, type LinePoint, type MeasuredLine } from "@/lib/geo/measured-line";
 import type { LatLon } from "@/lib/geo/types";
 import type { MapStyle } from "@/lib/map/tiles";
 import type { MapLine } from "@/lib/map/types";
@@ -11,14 +11,10 @@ import { colors, mapColors } from "@/lib/theme";
 const SECTION_LENGTH_M = 2000;
 const TINTED_LENGTH_M = 3 * SECTION_LENGTH_M;
 
-const ARROW = {
-  leadM: 25,
-  tailM: 30,
-  headLengthM: 13,
-  headHalfWidthM: 7.5,
-  width: 8,
-  outline: 2.5,
-};
+const ARROW = { leadM: 25, tailM: 35, shaftWidth: 8, outlineWidth: 2.5 };
+const ARROW_HEAD = { lengthM: 18, halfWidthM: 11, strokeWidth: 4 };
+/** Maps draw only strokes here, so nested triangles fill the head. */
+const ARROW_HEAD_SCALES = [1, 0.6, 0.2];
 
 /** Where the drawn route starts: between one and two sections behind `offsetM`. */
 export function getDrawnStartM(offsetM: number): number {
@@ -46,16 +42,37 @@ export function createManeuverArrow(line: MeasuredLine, step: Step): MapLine[] {
   if (step.type === "depart" || step.type === "arrive") return [];
 
   const baseM = step.offset_m + ARROW.tailM;
-  const base = getPointAt(line, baseM);
-  const tip = getDestinationPoint(base, ARROW.headLengthM, base.headingDeg);
-  const left = getDestinationPoint(base, ARROW.headHalfWidthM, base.headingDeg - 90);
-  const right = getDestinationPoint(base, ARROW.headHalfWidthM, base.headingDeg + 90);
-  // The stroke is wide enough to fill the head's triangle.
-  const points = [...sliceLine(line, step.offset_m - ARROW.leadM, baseM), tip, left, right, tip];
-  return [
-    { id: "arrow-outline", points, color: colors.navy, width: ARROW.width + 2 * ARROW.outline },
-    { id: "arrow", points, color: colors.card, width: ARROW.width },
+  const parts = [
+    {
+      id: "arrow-shaft",
+      points: sliceLine(line, step.offset_m - ARROW.leadM, baseM),
+      width: ARROW.shaftWidth,
+    },
+    {
+      id: "arrow-head",
+      points: getArrowHeadPoints(getPointAt(line, baseM)),
+      width: ARROW_HEAD.strokeWidth,
+    },
   ];
+  const outlines = parts.map(({ id, points, width }) => ({
+    id: `${id}-outline`,
+    points,
+    color: colors.navy,
+    width: width + 2 * ARROW.outlineWidth,
+  }));
+  return [...outlines, ...parts.map((part) => ({ ...part, color: colors.card }))];
+}
+
+function getArrowHeadPoints(base: LinePoint): LatLon[] {
+  const { lengthM, halfWidthM } = ARROW_HEAD;
+  const { headingDeg } = base;
+  return ARROW_HEAD_SCALES.flatMap((scale) => {
+    const scaledBase = getDestinationPoint(base, (lengthM / 3) * (1 - scale), headingDeg);
+    const tip = getDestinationPoint(scaledBase, lengthM * scale, headingDeg);
+    const left = getDestinationPoint(scaledBase, halfWidthM * scale, headingDeg - 90);
+    const right = getDestinationPoint(scaledBase, halfWidthM * scale, headingDeg + 90);
+    return [tip, left, right, tip];
+  });
 }
 
 export function createTravelledLines(points: LatLon[], mapStyle: MapStyle): MapLine[] {

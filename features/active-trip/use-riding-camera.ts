@@ -7,7 +7,7 @@ import type { RouteProgress } from "@/lib/navigation/types";
 import { useTripState } from "@/lib/services-context";
 
 const STREET_ZOOM = 17;
-const FAST_ROAD_ZOOM = 15;
+const WIDE_ZOOM = 15;
 /** 80 km/h, as the route plans it. The rider's own speed plays no part. */
 const FAST_ROAD_PACE_MPS = 22;
 const MANEUVER_APPROACH_M = 800;
@@ -25,7 +25,9 @@ export function useRidingCamera(): MapCamera {
     }
     if (!position) return COVERED_AREA_CAMERA;
     const headingDeg = position.headingDeg ?? 0;
-    return { kind: "center", center: position, headingDeg, zoom: STREET_ZOOM };
+    // A rider who is off the route needs to see its line.
+    const zoom = progress?.isOffRoute && !progress.hasArrived ? WIDE_ZOOM : STREET_ZOOM;
+    return { kind: "center", center: position, headingDeg, zoom };
   }, [route, progress, position]);
 }
 
@@ -35,5 +37,5 @@ function getZoom({ steps }: Route, { nextStepIndex, nextStepDistanceM }: RoutePr
   const nextStep = steps[nextStepIndex];
   if (!step || !nextStep || nextStepDistanceM < MANEUVER_APPROACH_M) return STREET_ZOOM;
   const paceMps = (nextStep.offset_m - step.offset_m) / step.duration_s;
-  return paceMps > FAST_ROAD_PACE_MPS ? FAST_ROAD_ZOOM : STREET_ZOOM;
+  return paceMps > FAST_ROAD_PACE_MPS ? WIDE_ZOOM : STREET_ZOOM;
 }

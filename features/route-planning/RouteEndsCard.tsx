@@ -30,7 +30,7 @@ export function RouteEndsCard(props: RouteEndsCardProps): ReactElement {
           onPress={() => onEdit("from")}
           style={[styles.row, styles.originRow]}
         >
-          <Icon name="circle-double" size={18} />
+          <Icon name="record-circle-outline" size={18} />
           <Text color="textMuted" numberOfLines={1} style={styles.name}>
             {originName}
           </Text>

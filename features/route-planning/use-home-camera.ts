@@ -8,7 +8,7 @@ import type { MapCamera } from "@/lib/map/types";
 import { useServices } from "@/lib/services-context";
 
 const STREET_ZOOM = 15;
-const TOWN_ZOOM = 9;
+const TOWN_ZOOM = 8;
 
 /** Centres on `position`. Without road data the tiles hold only towns, so it zooms out to them. */
 export function useHomeCamera(position: LatLon | null): MapCamera {

@@ -4,9 +4,10 @@ import { PLACES } from "@/dev/simulator/places";
 import type { CallAttempt, Incident } from "@/lib/api/types";
 import { test } from "@/test/stack/fixtures";
 import { advanceClock, playScenario, setOnline } from "@/test/stack/phone";
+import { pressButton, startFreeRide } from "@/test/stack/rider-steps";
 
 import { capture } from "./capture";
-import { openRideTab, pressButton, startFreeRide } from "./ride-steps";
+import { openRideTab } from "./ride-steps";
 
 const POLL_INTERVAL_S = 5;
 

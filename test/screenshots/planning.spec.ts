@@ -1,9 +1,10 @@
 import { PLACES } from "@/dev/simulator/places";
 import { test } from "@/test/stack/fixtures";
-import { setOnline } from "@/test/stack/phone";
+import { callApi, setOnline } from "@/test/stack/phone";
+import { openRoutesTo, pressButton } from "@/test/stack/rider-steps";
 
 import { capture } from "./capture";
-import { openRideTab, openRoutesTo, pressButton } from "./ride-steps";
+import { openRideTab } from "./ride-steps";
 
 test("Ride tab to Trip start sheet", async ({ phone }) => {
   await openRideTab(phone);
@@ -81,4 +82,12 @@ test("Ride tab without full protection", async ({ phone }) => {
   await phone.evaluate(() => window.simulator.setPermission("location", "granted"));
   await pressButton(phone, "Ride without detection");
   await capture(phone, "planning-start-sheet-no-contacts");
+});
+
+test("community ride preview", async ({ phone }) => {
+  const { token } = await openRideTab(phone);
+  const { items } = await callApi(token, "GET", "/community-rides");
+  await phone.goto(new URL(`/route-preview?communityRideId=${items[0].id}`, phone.url()).href);
+  await phone.getByRole("button", { name: "Go", exact: true }).waitFor();
+  await capture(phone, "planning-routes-community");
 });
