@@ -67,6 +67,7 @@ export function Controls({ simulator, onRestart }: ControlsProps): ReactElement 
           onChange={(event) => setSpeedKmh(event.target.valueAsNumber)}
         />
         {renderButton("Ride the road", () => simulator.ride(speedKmh))}
+        {renderButton("Approach a 60 m bend", () => simulator.approachBend(speedKmh))}
         {renderButton("Stop", () => motorcycle.setSpeed(0))}
       </Group>
       <Group title="Events">

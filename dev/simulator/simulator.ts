@@ -34,8 +34,8 @@ export interface Simulator {
   playScenario(name: ScenarioName): Promise<void>;
   /** Rides the rest of the current route or, without one, a road along the coast. */
   ride(speedKmh: number): Promise<void>;
-  /** Rides the server's fastest route between two positions. */
-  rideBetween(start: LatLon, end: LatLon, speedKmh: number): Promise<void>;
+  /** Jumps to the approach of an isolated 60 m bend, and rides through it. */
+  approachBend(speedKmh: number): Promise<void>;
   setPermission(kind: PermissionKind, status: PermissionStatus): void;
 }
 
@@ -119,7 +119,7 @@ export function createSimulator(): Simulator {
       return clock.advance(scenarios[name].durationS * 1000);
     },
     ride,
-    rideBetween,
+    approachBend: (speedKmh) => rideBetween(PLACES.bendApproach, PLACES.bendExit, speedKmh),
     setPermission: (kind, status) => setPermission(phone.store, kind, status),
   };
 }

@@ -11,8 +11,8 @@ import { DESK_SIZE, openConsole } from "./console";
 /** Chromium's own reports of refused requests, and react-native-web's of props that phones use. */
 const IGNORED_MESSAGE = /^Failed to load resource|^props\.pointerEvents is deprecated/;
 
-/** Runs `use` on a page that may log no warning and request nothing from another host. */
-async function watchPage(page: Page, use: (page: Page) => Promise<void>) {
+/** Runs `provide` on a page that may log no warning and request nothing from another host. */
+async function watchPage(page: Page, provide: (page: Page) => Promise<void>) {
   const faults: string[] = [];
   page.on("pageerror", (error) => faults.push(error.message));
   page.on("console", (message) => {
@@ -23,17 +23,17 @@ async function watchPage(page: Page, use: (page: Page) => Promise<void>) {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith("http") && hostname !== "localhost") faults.push(request.url());
   });
-  await use(page);
+  await provide(page);
   expect(faults).toEqual([]);
 }
 
 async function watchNewPage(
   browser: Browser,
   viewport: ViewportSize | null,
-  use: (page: Page) => Promise<void>,
+  provide: (page: Page) => Promise<void>,
 ) {
   const context = await browser.newContext({ viewport });
-  await watchPage(await context.newPage(), use);
+  await watchPage(await context.newPage(), provide);
   await context.close();
 }
 
@@ -47,12 +47,12 @@ interface Pages {
 }
 
 export const test = baseTest.extend<Pages>({
-  phone: ({ page }, use) => watchPage(page, use),
-  otherPhone: ({ browser, viewport }, use) => watchNewPage(browser, viewport, use),
-  desk: ({ browser }, use) =>
+  phone: ({ page }, provide) => watchPage(page, provide),
+  otherPhone: ({ browser, viewport }, provide) => watchNewPage(browser, viewport, provide),
+  desk: ({ browser }, provide) =>
     watchNewPage(browser, DESK_SIZE, async (page) => {
       await openConsole(page);
-      await use(page);
+      await provide(page);
     }),
 });
 

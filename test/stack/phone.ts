@@ -44,7 +44,7 @@ export async function signInByApi(email: string): Promise<string> {
 }
 
 export interface RiderOptions {
-  profile?: object;
+  profile?: Record<string, unknown>;
   contacts?: object[];
 }
 
