@@ -1,9 +1,10 @@
 """Spherical geometry and encoded polylines. A position is `(lat, lon)` in degrees."""
 
 import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from itertools import pairwise
 
+import numpy as np
 import polyline
 import shapely
 
@@ -35,8 +36,14 @@ def get_bearing_deg(start: LatLon, end: LatLon) -> float:
     return math.degrees(math.atan2(east, north)) % 360
 
 
-def get_length_m(line: Iterable[LatLon]) -> float:
-    return sum(get_distance_m(start, end) for start, end in pairwise(line))
+def get_length_m(line: Sequence[LatLon]) -> float:
+    """Return the sum of the haversine distances, vectorized for tracks of many hours."""
+    lats, lons = np.radians(line).reshape(-1, 2).T
+    haversines = (
+        np.sin(np.diff(lats) / 2) ** 2
+        + np.cos(lats[:-1]) * np.cos(lats[1:]) * np.sin(np.diff(lons) / 2) ** 2
+    )
+    return float(2 * EARTH_RADIUS_M * np.arcsin(np.sqrt(np.minimum(haversines, 1))).sum())
 
 
 def drop_line_start(line: Sequence[LatLon], distance_m: float) -> list[LatLon]:
@@ -57,8 +64,8 @@ def simplify_line(line: Sequence[LatLon], tolerance_m: float) -> list[LatLon]:
     if len(line) < 3:
         return list(line)
     tolerance_deg = tolerance_m / METRES_PER_DEGREE
-    simplified = shapely.LineString(line).simplify(tolerance_deg, preserve_topology=False)
-    return [(position[0], position[1]) for position in simplified.coords]
+    simplified = shapely.LineString(np.array(line)).simplify(tolerance_deg, preserve_topology=False)
+    return [(lat, lon) for lat, lon in shapely.get_coordinates(simplified).tolist()]
 
 
 def encode_preview_polyline(line: Sequence[LatLon]) -> str:

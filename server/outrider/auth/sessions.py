@@ -45,7 +45,7 @@ def revoke_session(token: str) -> None:
 def authenticate_session(token: str) -> RiderSession:
     """Raises UnauthorizedError when `token` is malformed, expired or revoked."""
     session = db.session.get(RiderSession, decode_session_id(token))
-    if session is None:
+    if session is None or session.expires_at <= get_utc_now():
         raise UnauthorizedError
     return session
 

@@ -1,4 +1,5 @@
 from apiflask import APIBlueprint
+from flask import Response
 
 from outrider.auth import codes, limits, sessions
 from outrider.auth.guards import get_current_token, rider_auth
@@ -12,10 +13,11 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 @blueprint.input(CodeRequest)
 @blueprint.output({}, status_code=204)
 @blueprint.doc(responses=[429, 503])
-def request_code(json_data: CodeRequest) -> None:
+def request_code(json_data: CodeRequest) -> Response:
     """Email a sign-in code. The response is the same for known and unknown addresses."""
     limits.check_code_request_limits(json_data.email, "rider")
     codes.send_code(json_data.email, "rider")
+    return Response(status=204)
 
 
 @blueprint.post("/verify")
@@ -40,6 +42,7 @@ def renew_session() -> SessionSchema:
 @blueprint.post("/sign-out")
 @blueprint.auth_required(rider_auth)
 @blueprint.output({}, status_code=204)
-def sign_out() -> None:
+def sign_out() -> Response:
     """Revoke the session and all its tokens."""
     sessions.revoke_session(get_current_token())
+    return Response(status=204)

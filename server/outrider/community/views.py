@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from outrider.auth.guards import get_current_rider, get_rider_key, rider_auth
 from outrider.community import queries, service
@@ -86,8 +87,9 @@ def update_ride(ride_id: UUID, json_data: CommunityRideUpdate) -> CommunityRideD
 @blueprint.delete("/<uuid:ride_id>")
 @blueprint.auth_required(rider_auth)
 @blueprint.output({}, status_code=204)
-def delete_ride(ride_id: UUID) -> None:
+def delete_ride(ride_id: UUID) -> Response:
     service.delete_ride(get_current_rider(), ride_id)
+    return Response(status=204)
 
 
 @blueprint.get("/<uuid:ride_id>/route")

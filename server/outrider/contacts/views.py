@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from outrider.auth.guards import get_current_rider, rider_auth
 from outrider.contacts import service
@@ -39,5 +40,6 @@ def update_contact(contact_id: UUID, json_data: ContactUpdate) -> ContactSchema:
 @blueprint.delete("/<uuid:contact_id>")
 @blueprint.auth_required(rider_auth)
 @blueprint.output({}, status_code=204)
-def delete_contact(contact_id: UUID) -> None:
+def delete_contact(contact_id: UUID) -> Response:
     service.delete_contact(get_current_rider(), contact_id)
+    return Response(status=204)

@@ -1,3 +1,5 @@
+from typing import Any
+
 from apiflask import APIBlueprint
 
 from outrider.health import service
@@ -5,7 +7,7 @@ from outrider.health.schemas import Health
 
 blueprint = APIBlueprint("health", __name__)
 
-DOWN_RESPONSE = {
+DOWN_RESPONSE: dict[str, Any] = {
     "description": "The database is unreachable",
     "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Health"}}},
 }

@@ -23,8 +23,9 @@ from outrider.sharing.messages import list_share_messages
 from outrider.sharing.schemas import ShareMessageSchema
 from outrider.support.models import SupportMessage
 from outrider.support.schemas import SupportMessageSchema
-from outrider.trips.models import TrackPoint, Trip
+from outrider.trips.models import Trip
 from outrider.trips.schemas import TripSchema
+from outrider.trips.track_points import load_points_json
 
 EXPORT_FORMAT_VERSION = 1
 
@@ -38,6 +39,7 @@ class ExportedPoint(ResponseModel):
 
 class ExportedTrip(TripSchema):
     share_messages: list[ShareMessageSchema]
+    # Last, because `export_trip` replaces it.
     points: list[ExportedPoint]
 
 
@@ -61,7 +63,7 @@ def stream_export(rider_id: UUID) -> Iterator[str]:
     ).all()
     yield export_account(rider).model_dump_json().removesuffix("]}")
     for index, trip in enumerate(trips):
-        trip_json = export_trip(trip).model_dump_json()
+        trip_json = export_trip(trip)
         # Return the connection to the pool while a slow client reads.
         db.session.commit()
         yield f",{trip_json}" if index else trip_json
@@ -94,12 +96,9 @@ def export_account(rider: Rider) -> RiderExport:
     )
 
 
-def export_trip(trip: Trip) -> ExportedTrip:
-    points = db.session.execute(
-        select(TrackPoint.t, TrackPoint.lat, TrackPoint.lon, TrackPoint.accuracy_m)
-        .where(TrackPoint.trip_id == trip.id)
-        .order_by(TrackPoint.t)
-    )
+def export_trip(trip: Trip) -> str:
+    """Return the JSON of an ExportedTrip. PostgreSQL writes its points, which is far faster."""
     fields = dict(TripSchema.model_validate(trip))
-    fields.update(points=points.mappings().all(), share_messages=list_share_messages(trip.id))
-    return ExportedTrip.model_validate(fields)
+    fields.update(share_messages=list_share_messages(trip.id), points=[])
+    trip_json = ExportedTrip.model_validate(fields).model_dump_json()
+    return trip_json.removesuffix("[]}") + load_points_json(trip.id) + "}"

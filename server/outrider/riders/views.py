@@ -30,9 +30,10 @@ def update_rider(json_data: RiderUpdate) -> RiderSchema:
 @blueprint.auth_required(rider_auth)
 @blueprint.output({}, status_code=204)
 @blueprint.doc(responses=[409])
-def delete_rider() -> None:
+def delete_rider() -> Response:
     """Delete the account and all its data."""
     service.delete_rider(get_current_rider())
+    return Response(status=204)
 
 
 @blueprint.get("/export")

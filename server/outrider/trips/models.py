@@ -28,7 +28,7 @@ class Trip(Base):
     status: Mapped[TripStatus] = mapped_column(default=TripStatus.ACTIVE)
     started_at: Mapped[datetime] = mapped_column(default=get_utc_now)
     ended_at: Mapped[datetime | None]
-    # The start on the phone's clock, from which the duration is measured.
+    # The start on the phone's clock, kept until the phone reports the end on that clock.
     phone_started_at: Mapped[datetime | None]
     # The server's time of the latest upload.
     last_signal_at: Mapped[datetime] = mapped_column(default=get_utc_now)

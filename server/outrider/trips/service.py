@@ -72,12 +72,14 @@ def add_points(rider: Rider, trip_id: UUID, points: Sequence[TrackPointSchema]) 
 
 def end_trip(rider: Rider, trip_id: UUID, data: TripEnd) -> Trip:
     trip = lock_trip(rider.id, trip_id)
-    if trip.status is TripStatus.ACTIVE:
+    # The phone's report also corrects the estimate of `end_stale_trips`.
+    if trip.status is TripStatus.ACTIVE or trip.phone_started_at is not None:
         check_no_unresolved_incident(trip)
         trip.has_arrived = data.has_arrived
         trip.started_at, ended_at = resolve_interval(
             trip.started_at, trip.phone_started_at, data.ended_at, get_utc_now()
         )
+        trip.phone_started_at = None
         mark_ended(trip, ended_at)
     db.session.commit()
     publish_share_update(trip)

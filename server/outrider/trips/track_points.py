@@ -36,6 +36,15 @@ SELECT_PACKED_TRACK = text(
     FROM track_points WHERE trip_id = :trip_id
     """
 )
+SELECT_POINTS_JSON = text(
+    """
+    SELECT array_to_json(ARRAY(
+        SELECT points FROM (
+            SELECT t, lat, lon, accuracy_m FROM track_points WHERE trip_id = :trip_id
+        ) AS points ORDER BY t
+    ))::text
+    """
+)
 
 
 def insert_points(trip_id: UUID, points: Sequence[TrackPointSchema]) -> None:
@@ -55,6 +64,10 @@ def insert_points(trip_id: UUID, points: Sequence[TrackPointSchema]) -> None:
 def load_track(trip_id: UUID) -> Track:
     packed = db.session.scalar(SELECT_PACKED_TRACK, {"trip_id": trip_id}) or b""
     return np.frombuffer(packed, dtype=">f8").astype(np.float64).reshape(-1, 4)
+
+
+def load_points_json(trip_id: UUID) -> str:
+    return str(db.session.scalar(SELECT_POINTS_JSON, {"trip_id": trip_id}))
 
 
 def get_trail(trip_id: UUID) -> list[LatLon]:

@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from outrider.auth.guards import get_current_rider, rider_auth
+from outrider.live.admission import limit_concurrent_uploads
 from outrider.pagination import PageQuery
 from outrider.sharing import messages
 from outrider.sharing.schemas import ShareMessageSchema, ShareMessageUpdate
@@ -60,17 +62,20 @@ def get_trip(trip_id: UUID) -> TripDetail:
 @blueprint.auth_required(rider_auth)
 @blueprint.output({}, status_code=204)
 @blueprint.doc(responses=[409])
-def delete_trip(trip_id: UUID) -> None:
+def delete_trip(trip_id: UUID) -> Response:
     service.delete_trip(get_current_rider(), trip_id)
+    return Response(status=204)
 
 
 @blueprint.post("/<uuid:trip_id>/points")
+@limit_concurrent_uploads()
 @blueprint.auth_required(rider_auth)
 @blueprint.input(TrackPointBatch)
 @blueprint.output({}, status_code=204)
-def add_points(trip_id: UUID, json_data: TrackPointBatch) -> None:
+def add_points(trip_id: UUID, json_data: TrackPointBatch) -> Response:
     """Add points in any order. A point whose `t` is already stored is ignored."""
     service.add_points(get_current_rider(), trip_id, json_data.points)
+    return Response(status=204)
 
 
 @blueprint.post("/<uuid:trip_id>/end")

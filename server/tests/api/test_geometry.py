@@ -13,6 +13,12 @@ def test_distance_from_paris_to_london():
     assert geometry.get_distance_m(PARIS, LONDON) == pytest.approx(343_560, abs=100)
 
 
+def test_length_is_the_sum_of_the_distances():
+    expected_m = 2 * geometry.get_distance_m(PARIS, LONDON)
+
+    assert geometry.get_length_m([PARIS, LONDON, PARIS]) == pytest.approx(expected_m)
+
+
 @pytest.mark.parametrize(("end", "expected_deg"), [((1, 0), 0), ((0, 1), 90), ((0, -1), 270)])
 def test_bearing_runs_clockwise_from_north(end, expected_deg):
     assert geometry.get_bearing_deg((0, 0), end) == pytest.approx(expected_deg)

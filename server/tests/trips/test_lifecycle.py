@@ -139,6 +139,19 @@ def test_stale_trip_ends_at_its_last_signal(rider):
     assert (trip.status, trip.ended_at) == (TripStatus.ENDED, last_signal_at)
 
 
+def test_late_report_corrects_the_end_of_a_stale_trip(rider, rider_client):
+    started_at = get_utc_now() - timedelta(days=2)
+    ended_at = started_at + timedelta(hours=3)
+    trip = create_trip(
+        rider, started_at=started_at, phone_started_at=started_at, last_signal_at=started_at
+    )
+    end_stale_trips()
+
+    rider_client.post(f"/trips/{trip.id}/end", json={"ended_at": ended_at.isoformat()})
+
+    assert trip.ended_at == ended_at
+
+
 def test_trip_silent_for_less_than_24_hours_stays_active(rider):
     trip = create_trip(rider, last_signal_at=get_utc_now() - timedelta(hours=23))
 

@@ -64,7 +64,7 @@ def test_tunnel_is_bridged_by_a_straight_line():
 
 
 def test_sparse_fixes_keep_their_corners():
-    line = [(0, 0), (0, 0.001), (0.001, 0.001), (0.001, 0.002)] + [(0.002, 0.002), (0.002, 0.003)]
+    line = [(0, 0), (0, 0.001), (0.001, 0.001), (0.001, 0.002), (0.002, 0.002), (0.002, 0.003)]
 
     assert clean_track(build_track(line, interval_s=10)) == line
 
