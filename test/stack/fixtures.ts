@@ -8,8 +8,13 @@ import {
 
 import { DESK_SIZE, openConsole } from "./console";
 
-/** Chromium's own reports of refused requests, and react-native-web's of props that phones use. */
-const IGNORED_MESSAGE = /^Failed to load resource|^props\.pointerEvents is deprecated/;
+const IGNORED_MESSAGES = [
+  // Chromium reports each 4xx or 5xx response, which the screens handle.
+  /^Failed to load resource/,
+  // The browser builds of react-native and react-native-svg report props that are valid on phones.
+  /^props\.pointerEvents is deprecated/,
+  /^Invalid DOM property .* transform-origin/,
+];
 
 /** Runs `provide` on a page that may log no warning and request nothing from another host. */
 async function watchPage(page: Page, provide: (page: Page) => Promise<void>) {
@@ -17,7 +22,8 @@ async function watchPage(page: Page, provide: (page: Page) => Promise<void>) {
   page.on("pageerror", (error) => faults.push(error.message));
   page.on("console", (message) => {
     const isWarning = ["warning", "error"].includes(message.type());
-    if (isWarning && !IGNORED_MESSAGE.test(message.text())) faults.push(message.text());
+    const isIgnored = IGNORED_MESSAGES.some((pattern) => pattern.test(message.text()));
+    if (isWarning && !isIgnored) faults.push(message.text());
   });
   page.on("request", (request) => {
     const { protocol, hostname } = new URL(request.url());
