@@ -94,7 +94,7 @@ def _schedule_job(app: Flask, celery: Celery, job: Job) -> None:
             job.function()
 
     name = job.function.__name__
-    task = celery.task(run_job, name=name, shared=False)
+    task = celery.task(name=name, shared=False)(run_job)
     # Without an expiry, beat queues a backlog while the worker is down.
     celery.add_periodic_task(job.interval_s, task.s(), name=name, expires=2 * job.interval_s)
 

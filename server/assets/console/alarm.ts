@@ -1,5 +1,6 @@
 import { getElement } from "./dom";
 
+/** Call `setRinging` after each poll: a blocked alarm starts at the first call that allows it. */
 export type Alarm = { setRinging: (isRinging: boolean) => void };
 
 const CENTER_FREQUENCY_HZ = 800;
@@ -16,7 +17,8 @@ export function createAlarm(): Alarm {
 
   return {
     setRinging(isRinging) {
-      if (isRinging && oscillators.length === 0) oscillators = startSiren(context);
+      const canStart = oscillators.length === 0 && context.state === "running";
+      if (isRinging && canStart) oscillators = startSiren(context);
       if (!isRinging) oscillators.splice(0).forEach((oscillator) => oscillator.stop());
     },
   };
@@ -44,6 +46,9 @@ function showAutoplayBlock(context: AudioContext): void {
   setTimeout(renderBanner, AUTOPLAY_CHECK_DELAY_MS);
   // Not "pointerdown": hiding the banner moves the page, and the click would miss its target.
   for (const eventName of ["click", "keydown"]) {
-    document.addEventListener(eventName, () => void context.resume());
+    document.addEventListener(eventName, () => {
+      // Modifier keys and Esc do not count as a gesture.
+      if (navigator.userActivation.hasBeenActive) void context.resume();
+    });
   }
 }

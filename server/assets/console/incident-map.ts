@@ -12,12 +12,16 @@ type MapState = {
   crash_point: L.LatLngTuple;
   accuracy_m: number;
   phone_point: L.LatLngTuple | null;
+  has_road_data: boolean;
   radius_m: number;
   trail_polyline: string;
 };
 
 const POLYLINE_PRECISION = 6;
-const DEFAULT_ZOOM = 16;
+const STREET_ZOOM = 16;
+// Without road data, a tile shows only towns, coasts and borders.
+const TOWN_ZOOM = 11;
+const LABEL_OFFSET_PX = 32;
 const RADIUS_STYLE = { color: "#FCA5A5", weight: 1.5, dashArray: "4 4", fillColor: "#DC2626" };
 const ACCURACY_STYLE = { color: "#FCD34D", weight: 1, fillOpacity: 0.06 };
 
@@ -37,7 +41,8 @@ export function startIncidentMap(): void {
     if (!state) return;
     const bounds = L.latLng(state.crash_point).toBounds(2 * state.accuracy_m);
     if (state.phone_point) bounds.extend(state.phone_point);
-    map.fitBounds(bounds, { maxZoom: DEFAULT_ZOOM, padding: [48, 48], animate: false });
+    const maxZoom = state.has_road_data ? STREET_ZOOM : TOWN_ZOOM;
+    map.fitBounds(bounds, { maxZoom, padding: [64, 64], animate: false });
   }
 
   addRenderListener(() => {
@@ -69,23 +74,21 @@ export function startIncidentMap(): void {
 
 function createOverlays(state: MapState): L.Layer[] {
   const { crash_point: crashPoint, phone_point: phonePoint } = state;
+  const isInaccurate = state.accuracy_m > state.radius_m;
+  const circleOptions = isInaccurate
+    ? { ...ACCURACY_STYLE, radius: state.accuracy_m }
+    : { ...RADIUS_STYLE, radius: state.radius_m };
+  const crashLabel = isInaccurate ? "Rough position" : `${state.radius_m} m radius`;
+  // The two labels point away from each other.
+  const isPhoneNorth = phonePoint !== null && phonePoint[0] > crashPoint[0];
+  const crashIcon = createMarkerIcon(mdiMotorbike, "emergency");
   const layers: L.Layer[] = [
-    L.circle(crashPoint, { ...RADIUS_STYLE, radius: state.radius_m, interactive: false }),
-    createMarker(
-      crashPoint,
-      createMarkerIcon(mdiMotorbike, "emergency"),
-      `${state.radius_m} m radius`,
-    ),
+    L.circle(crashPoint, { ...circleOptions, interactive: false }),
+    createMarker(crashPoint, crashIcon, crashLabel, !isPhoneNorth),
   ];
-  if (state.accuracy_m > state.radius_m) {
-    layers.push(
-      L.circle(crashPoint, { ...ACCURACY_STYLE, radius: state.accuracy_m, interactive: false }),
-    );
-  }
   if (phonePoint) {
-    layers.push(
-      createMarker(phonePoint, createMarkerIcon(mdiCellphone, "active"), "Phone", "bottom"),
-    );
+    const phoneIcon = createMarkerIcon(mdiCellphone, "active");
+    layers.push(createMarker(phonePoint, phoneIcon, "Phone’s last position", isPhoneNorth));
   }
   return layers;
 }
@@ -94,13 +97,13 @@ function createMarker(
   point: L.LatLngTuple,
   icon: L.DivIcon,
   label: string,
-  direction: "top" | "bottom" = "top",
+  isLabelAbove: boolean,
 ): L.Marker {
   return L.marker(point, { icon, interactive: false, keyboard: false }).bindTooltip(label, {
     permanent: true,
-    direction,
-    offset: [0, direction === "top" ? -34 : 24],
+    direction: isLabelAbove ? "top" : "bottom",
+    offset: [0, isLabelAbove ? -LABEL_OFFSET_PX : LABEL_OFFSET_PX],
     opacity: 1,
-    className: `map-label map-label-${direction}`,
+    className: "map-label",
   });
 }

@@ -51,6 +51,8 @@ export function startNavigation(): void {
 }
 
 function loadLocation(): void {
+  // After the browser's Back, an open dialog would confirm another incident.
+  document.querySelector<HTMLDialogElement>("dialog[open]")?.close();
   refreshPage().catch(() => showToast("That page didn’t load. Retrying.", "error"));
 }
 

@@ -9,6 +9,7 @@ from outrider.clock import get_utc_now
 from outrider.contacts.models import Contact
 from outrider.contacts.service import list_contacts
 from outrider.database import db
+from outrider.geodata.region import find_region
 from outrider.geometry import encode_polyline, get_distance_m
 from outrider.incidents.models import Incident, IncidentEvent, IncidentStatus
 from outrider.incidents.movement import MOVEMENT_RADIUS_M, is_trusted
@@ -45,6 +46,7 @@ class IncidentDetails:
     last_signal_at: datetime
     is_signal_lost: bool
     trail_polyline: str
+    has_road_data: bool
     can_dispatch: bool
 
 
@@ -60,6 +62,7 @@ def load_incident_details(incident: Incident) -> IncidentDetails:
     last_signal_at = incident.last_signal_at
     if trip is not None:
         last_signal_at = max(last_signal_at, trip.last_signal_at)
+    region = find_region()
     return IncidentDetails(
         shows_phone_numbers=shows_phone_numbers,
         shows_medical_data=needs_help and incident.rider.consent_medical,
@@ -69,6 +72,7 @@ def load_incident_details(incident: Incident) -> IncidentDetails:
         last_signal_at=last_signal_at,
         is_signal_lost=needs_help and now - last_signal_at > SIGNAL_TIMEOUT,
         trail_polyline="" if trip is None else _load_trail_polyline(trip),
+        has_road_data=region is not None and region.has_road_near(incident.lat, incident.lon),
         can_dispatch=can_dispatch(incident),
     )
 

@@ -8,6 +8,7 @@ from outrider.error_handlers import convert_exception, convert_validation_error
 from outrider.incidents.models import Incident
 from outrider.incidents.schemas import IncidentSchema
 from outrider.incidents.service import create_incident, report_position
+from outrider.live.admission import limit_concurrent_uploads
 from outrider.live.connections import authenticate_connected_rider
 from outrider.live.schemas import IncidentCreateEvent, IncidentPositionEvent, TripPositionEvent
 from outrider.trips.service import add_points
@@ -20,6 +21,7 @@ class Acknowledgement(TypedDict):
     body: dict[str, Any] | None
 
 
+@limit_concurrent_uploads()
 def handle_trip_position(payload: object = None) -> Acknowledgement:
     rider = authenticate_connected_rider()
     event = TripPositionEvent.model_validate(payload)

@@ -35,7 +35,7 @@
 /* Fills the first screen, apart from the header, the place and the top of the timeline. */
 .map-frame {
   position: relative;
-  height: max(220px, 100vh - 500px);
+  height: max(220px, 100vh - 540px);
   overflow: hidden;
   border-radius: 12px;
 }
@@ -66,11 +66,6 @@
   text-transform: uppercase;
 }
 
-.leaflet-tooltip.map-label-bottom {
-  background: var(--blue-surface);
-  color: var(--blue);
-}
-
 .leaflet-tooltip.map-label::before {
   display: none;
 }
@@ -82,10 +77,14 @@
 }
 
 .place-name {
-  font-size: 19px;
-  line-height: 28px;
+  font-size: 17px;
+  line-height: 24px;
   font-weight: 800;
   letter-spacing: -0.01em;
+}
+
+.place .text-button {
+  margin-block: -2px;
 }
 
 .card-pair {
@@ -118,8 +117,13 @@
   gap: var(--gap) 24px;
 }
 
-.rider-phone {
+.rider-wide {
   grid-column: 1 / -1;
+}
+
+.rider-wide .user-text {
+  font-size: 14px;
+  line-height: 18px;
 }
 
 a.value:hover {
@@ -142,13 +146,22 @@ a.value:hover {
 }
 
 .calls {
-  display: grid;
+  display: flex;
+  flex-direction: column;
+  flex-grow: 1;
+}
+
+.call-form {
+  display: flex;
+  flex-direction: column;
+  flex-grow: 1;
   gap: 8px;
+  padding-top: 8px;
 }
 
 .calls .list {
   gap: 6px;
-  margin-top: 2px;
+  margin-top: 10px;
 }
 
 .call {
@@ -201,15 +214,15 @@ a.value:hover {
 
 .note {
   display: flex;
+  flex-grow: 1;
   align-items: flex-end;
   border-radius: 8px;
   background: var(--page);
 }
 
 .note .field {
+  align-self: stretch;
   resize: none;
-  field-sizing: content;
-  max-height: 160px;
 }
 
 .note .text-button {
@@ -238,19 +251,21 @@ a.value:hover {
   }
 }
 
-/* In a short window, the call form stays in view while the cards above it scroll. */
-@media (min-width: 1100px) and (max-height: 800px) {
-  .incident-response .column {
-    gap: 6px;
-  }
-
-  .incident-response .card {
-    padding-block: 12px;
+@media (min-width: 1100px) and (max-height: 760px) {
+  .incident-response {
+    --card-padding: 12px;
+    --control-height: 42px;
+    --gap: 6px;
   }
 
   .incident-response .value {
     font-size: 22px;
     line-height: 28px;
+  }
+
+  .calls .list {
+    gap: 2px;
+    margin-top: 4px;
   }
 
   .call .tile {
@@ -259,9 +274,38 @@ a.value:hover {
     height: 26px;
   }
 
-  #log-call-button {
-    position: sticky;
-    bottom: 0;
+  .call-form {
+    gap: 6px;
+    padding-top: 4px;
+  }
+
+  .segments label {
+    padding: 5px 0;
+  }
+
+  .note .field {
+    min-height: 40px;
+    padding-block: 8px;
+  }
+
+  .resolution {
+    grid-auto-flow: column;
+    grid-auto-columns: auto;
+  }
+
+  .resolution .button {
+    padding: 6px 12px;
+    font-size: 12px;
+    line-height: 16px;
+    letter-spacing: 0.04em;
+  }
+
+  .resolution small {
+    font-size: 12px;
+  }
+
+  .resolution [data-icon] {
+    display: none;
   }
 }
 

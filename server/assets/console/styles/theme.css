@@ -42,7 +42,6 @@ body {
   color: var(--text);
   font-size: 15px;
   line-height: 20px;
-  font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
 }
 
@@ -128,6 +127,12 @@ h2 {
   color: var(--text);
 }
 
+time,
+.queue-timer,
+.call-meter {
+  font-variant-numeric: tabular-nums;
+}
+
 .user-text {
   white-space: pre-wrap;
 }
@@ -140,6 +145,12 @@ h2 {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+/* Keeps the end of a place name, which holds its town and country. */
+.truncate-start {
+  direction: rtl;
+  text-align: left;
 }
 
 .text-red {

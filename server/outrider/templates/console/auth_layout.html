@@ -5,6 +5,6 @@
   <main class="auth">
     {{ ui.brand() }}
     <div class="card auth-card">{% block form %}{% endblock %}</div>
-    <p class="muted">For emergency operators. Riders sign in with the Outrider app.</p>
+    <p class="muted">For operators only. Riders sign in with the app.</p>
   </main>
 {% endblock %}

@@ -25,20 +25,22 @@
       <li class="muted">No call was logged.</li>
     {% endif %}
   </ol>
-  <fieldset class="segments" {{ "hidden" if not can_log_call }}>
-    <legend class="visually-hidden">Outcome of the call</legend>
-    <label><input type="radio" name="outcome" value="no_answer" checked data-shortcut="KeyC" aria-keyshortcuts="Alt+C" />No answer</label>
-    <label><input type="radio" name="outcome" value="needs_help" />Needs help</label>
-    <label><input type="radio" name="outcome" value="rider_ok" />Rider OK</label>
-  </fieldset>
-  <div class="note">
-    <textarea class="field" id="note-{{ incident.id }}" data-draft data-shortcut="KeyN" aria-keyshortcuts="Alt+N"
-      aria-label="Note" placeholder="Add a note" rows="2" maxlength="{{ MAX_NOTE_LENGTH }}"></textarea>
-    <button type="button" class="text-button" id="save-note-button" data-post="{{ api_url }}/notes"
-      data-payload="note" data-draft-submit>Save note</button>
+  <div class="call-form">
+    <fieldset class="segments" {{ "hidden" if not can_log_call }}>
+      <legend class="visually-hidden">Outcome of the call</legend>
+      <label><input type="radio" name="outcome" value="no_answer" checked data-shortcut="KeyC" aria-keyshortcuts="Alt+C" />No answer</label>
+      <label><input type="radio" name="outcome" value="needs_help" />Needs help</label>
+      <label><input type="radio" name="outcome" value="rider_ok" />Rider OK</label>
+    </fieldset>
+    <div class="note">
+      <textarea class="field" id="note-{{ incident.id }}" data-draft data-shortcut="KeyN" aria-keyshortcuts="Alt+N"
+        aria-label="Note" placeholder="Add a note" rows="1" maxlength="{{ MAX_NOTE_LENGTH }}"></textarea>
+      <button type="button" class="text-button" id="save-note-button" data-post="{{ api_url }}/notes"
+        data-payload="note" data-draft-submit>Save note</button>
+    </div>
+    <button type="button" class="button button-primary" id="log-call-button" data-post="{{ api_url }}/calls"
+      data-payload="call" data-attempt="{{ incident.attempts + 1 }}" {{ "hidden" if not can_log_call }}>
+      Log call {{ ui.icon("arrow") }}
+    </button>
   </div>
-  <button type="button" class="button button-primary" id="log-call-button" data-post="{{ api_url }}/calls"
-    data-payload="call" data-attempt="{{ incident.attempts + 1 }}" {{ "hidden" if not can_log_call }}>
-    Log call {{ ui.icon("arrow") }}
-  </button>
 </div>

@@ -24,7 +24,7 @@
 </div>
 
 <div class="notices">
-  {% if is_unresolved %}
+  {% if is_unresolved or (incident.needs_acknowledgement and not incident.operator) %}
     {% set is_mine = incident.operator_id == operator.id %}
     <div class="notice {{ 'tone-neutral' if incident.operator else 'tone-red' }}" id="ownership">
       {{ ui.icon("operator" if incident.operator else "alarm") }}
@@ -43,11 +43,11 @@
         {{ "Release" if is_mine else "Take over" if incident.operator else "Take incident" }}
       </button>
     </div>
-    {% if not incident.is_covered %}
-      {% call notice("amber", "warning", "No rescue was promised here.") %}
-        You can still call the rider and alert the local emergency service.
-      {% endcall %}
-    {% endif %}
+  {% endif %}
+  {% if is_unresolved and not incident.is_covered %}
+    {% call notice("amber", "warning", "No rescue was promised here.") %}
+      You can still call and dispatch.
+    {% endcall %}
   {% elif incident.needs_acknowledgement and incident.status == "rescue_sent" %}
     {% call notice("amber", "warning", "The phone has moved since the dispatch." if details.has_moved
       else "The alert was cancelled on the phone after the dispatch.") %}

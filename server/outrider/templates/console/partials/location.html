@@ -4,6 +4,7 @@
   "crash_point": [incident.lat, incident.lon],
   "accuracy_m": incident.accuracy_m,
   "phone_point": [report.lat, report.lon] if report else none,
+  "has_road_data": details.has_road_data,
   "radius_m": MOVEMENT_RADIUS_M,
   "trail_polyline": details.trail_polyline,
 } | tojson }}'>

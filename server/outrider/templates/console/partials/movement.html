@@ -13,7 +13,7 @@
       {% if not report %}
         No position since the crash
       {% elif details.has_moved %}
-        Moved · {{ report.distance_m | format_distance }} from the crash point
+        Moved · {{ report.distance_m | format_distance }} away
       {% elif report.is_trusted %}
         None · {{ report.distance_m | format_distance }} from the crash point
       {% else %}

@@ -6,7 +6,7 @@
     <span class="row row-top">
       <span class="stack">
         <strong class="card-title truncate">{{ ui.rider_name(item.rider) }}</strong>
-        <span class="caption truncate">{{ item.place_label or ui.coordinates(item) }}</span>
+        <span class="caption truncate truncate-start"><bdi>{{ item.place_label or ui.coordinates(item) }}</bdi></span>
       </span>
       <span class="queue-timer">
         <strong>{{ item.opened_at | format_timer }}</strong>

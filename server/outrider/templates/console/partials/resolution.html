@@ -6,9 +6,9 @@
         Dispatch rescue
         <small>
           {% if not details.can_dispatch %}
-            Unlocks after 3 unanswered calls, or “Needs help”
+            After 3 calls, or “Needs help”
           {% elif incident.has_event("call_answered") %}
-            The call was answered and help is needed
+            Answered, and help is needed
           {% else %}
             Three calls went unanswered
           {% endif %}
@@ -20,16 +20,16 @@
       Close (rider OK) {{ ui.icon("check") }}
     </button>
   {% else %}
-    {% if incident.needs_acknowledgement %}
-      <button type="button" class="button button-warning" id="acknowledge-button"
-        data-post="{{ api_url }}/acknowledge" data-payload="note">Acknowledge {{ ui.icon("check") }}</button>
-    {% endif %}
+    {# The summary replaces Dispatch, so that a click aimed at Dispatch never acknowledges. #}
     {% if incident.status == "rescue_sent" or incident.needs_acknowledgement %}
       <button type="button" class="button" id="summary-button" data-open-dialog="dispatch-dialog">
         Dispatch summary {{ ui.icon("summary") }}
       </button>
     {% endif %}
-    {% if queue and not incident.needs_acknowledgement %}
+    {% if incident.needs_acknowledgement %}
+      <button type="button" class="button button-warning" id="acknowledge-button"
+        data-post="{{ api_url }}/acknowledge" data-payload="note">Acknowledge {{ ui.icon("check") }}</button>
+    {% elif queue %}
       <a class="button button-primary" id="next-link" href="{{ url_for('console.show_desk') }}">
         Next incident {{ ui.icon("arrow") }}
       </a>

@@ -1,5 +1,5 @@
 <div class="card rider">
-  <div class="stack rider-phone">
+  <div class="stack rider-wide">
     <h2 class="kicker">Rider’s phone</h2>
     {% if not details.shows_phone_numbers %}
       <p class="muted">Hidden 24 hours after an incident ends.</p>
@@ -17,12 +17,12 @@
       <h2 class="kicker">Blood type</h2>
       {% if rider.blood_type %}<strong class="value">{{ rider.blood_type }}</strong>{% else %}<p class="muted">Not given</p>{% endif %}
     </div>
-    <div class="stack">
+    <div class="stack {{ 'rider-wide' if (rider.medical_notes or '') | length > 100 }}">
       <h2 class="kicker">Medical notes</h2>
       <p class="{{ 'user-text' if rider.medical_notes else 'muted' }}">{{ rider.medical_notes or "None given" }}</p>
     </div>
   {% else %}
-    <div class="stack rider-phone">
+    <div class="stack rider-wide">
       <h2 class="kicker">Medical information</h2>
       <p class="muted">{{ "Shown only while a rider needs help." if rider.consent_medical else "The rider hasn’t shared any." }}</p>
     </div>
