@@ -19,6 +19,8 @@ const WARNING_DURATION_MS = 3_000;
 const URGENT_TIME_S = 8;
 /** Two lines over the same road share its nodes, so an apex of one lies this near to the other. */
 const SAME_BEND_DISTANCE_M = 10;
+/** Riding the warning distance takes less than this. A bend met again later is a new approach. */
+const DISPLACED_BEND_TIMEOUT_MS = 60_000;
 
 export const NO_BEND_UPDATE: BendUpdate = { activeWarning: null, newWarning: null };
 
@@ -29,6 +31,7 @@ export function getAdvisorySpeedKmh(radiusM: number): number {
 interface WarnedBend {
   bend: Bend;
   warningId: string;
+  warnedAtMs: number;
 }
 
 /** Warns once of each bend ahead, also when a new line replaces the one that it was on. */
@@ -36,6 +39,8 @@ export class BendWarner {
   private bends: Bend[] = [];
   /** Warned and not yet passed, nearest first. */
   private warnedBends: WarnedBend[] = [];
+  /** Warned on an earlier line and absent from this one, which may follow the wrong road. */
+  private displacedBends: WarnedBend[] = [];
   private warningCount = 0;
   private lastWarningMs = -Infinity;
 
@@ -46,13 +51,20 @@ export class BendWarner {
     const nearBends = this.bends.filter(
       ({ start_m }) => start_m < offsetM + 3 * WARNING_DISTANCE_M,
     );
+    const unmatchedBends = new Set([...this.warnedBends, ...this.displacedBends]);
     this.warnedBends = nearBends.flatMap((bend) => {
-      const match = this.warnedBends.find((warned) => isSameBend(warned.bend, bend, line));
-      return match ? [{ bend, warningId: match.warningId }] : [];
+      const match = [...unmatchedBends].find((warned) => isSameBend(warned.bend, bend, line));
+      if (!match) return [];
+      unmatchedBends.delete(match);
+      return { ...match, bend };
     });
+    this.displacedBends = [...unmatchedBends];
   }
 
   update(tracker: LineTracker, rider: RiderState, isTurnBeingSpoken = false): BendUpdate {
+    this.displacedBends = this.displacedBends.filter(
+      ({ warnedAtMs }) => rider.timeMs - warnedAtMs < DISPLACED_BEND_TIMEOUT_MS,
+    );
     if (tracker.isOffLine) return NO_BEND_UPDATE;
     const { offsetM } = tracker;
     this.warnedBends = this.warnedBends.filter(({ bend }) => bend.end_m >= offsetM);
@@ -80,7 +92,7 @@ export class BendWarner {
 
   private addSeries(bends: Bend[], timeMs: number): WarnedBend[] {
     const warningId = `bend-${++this.warningCount}`;
-    const series = bends.map((bend) => ({ bend, warningId }));
+    const series = bends.map((bend) => ({ bend, warningId, warnedAtMs: timeMs }));
     this.lastWarningMs = timeMs;
     this.warnedBends = [...this.warnedBends, ...series].sort(
       (first, second) => first.bend.start_m - second.bend.start_m,

@@ -44,6 +44,21 @@ test("every bend is warned of once across successive paths", () => {
   expect(warnings.map(({ bend }) => bend.lat)).toEqual(road.bends.map(({ lat }) => lat));
 });
 
+test("a path along the wrong road in between causes no second warning", () => {
+  const navigator = createLookaheadNavigator();
+  const countWarnings = (start: number, end: number) =>
+    fixes.slice(start, end).filter((fix) => navigator.addFix(fix).newWarning).length;
+  navigator.setPath(getPathFrom(0));
+  expect(countWarnings(0, 5)).toBe(1);
+
+  navigator.setPath(
+    createSyntheticRoute([{ straightM: 2000 }], { lat: 43, lon: 7, headingDeg: 0 }),
+  );
+  countWarnings(5, 10);
+  navigator.setPath(getPathFrom(fixes[10]!.trueOffsetM));
+  expect(countWarnings(10, 18)).toBe(0);
+});
+
 test("the first moving fix requests a path from its position and heading, without its speed", () => {
   const { lat, lon, headingDeg } = fixes[0]!;
   expect(createLookaheadNavigator().addFix(fixes[0]!).pathRequest).toEqual({
