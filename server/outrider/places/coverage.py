@@ -3,6 +3,7 @@
 from functools import cache
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from outrider.data import DATA_DIRECTORY
 
@@ -12,8 +13,8 @@ def is_covered(lat: float, lon: float) -> bool:
 
 
 @cache
-def _load_covered_area() -> shapely.Geometry:
+def _load_covered_area() -> BaseGeometry:
     features = shapely.from_geojson((DATA_DIRECTORY / "covered-area.json").read_bytes())
-    area = shapely.multipolygons(shapely.get_parts(shapely.get_parts(features)))
+    area = shapely.MultiPolygon(list(shapely.get_parts(shapely.get_parts(features))))
     shapely.prepare(area)
     return area

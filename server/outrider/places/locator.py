@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from outrider.geometry import get_distance_m
 from outrider.places.coverage import is_covered
@@ -35,9 +36,9 @@ class Locality(NamedTuple):
 class Locator:
     """`borders` are a region's exact country borders, in degrees. They may be cut."""
 
-    def __init__(self, towns: TownIndex, borders: Sequence[shapely.Geometry] = ()) -> None:
+    def __init__(self, towns: TownIndex, borders: Sequence[shapely.LineString] = ()) -> None:
         self._towns = towns
-        self._borders = shapely.multilinestrings(borders) if borders else shapely.LineString()
+        self._borders = shapely.MultiLineString(borders)
         shapely.prepare(self._borders)
 
     def find_locality(self, lat: float, lon: float) -> Locality:
@@ -52,7 +53,7 @@ class Locator:
         borders = self._select_borders(lat, lon)
 
         def is_same_side(town: Town) -> bool:
-            return not borders.intersects(shapely.linestrings([(lon, lat), (town.lon, town.lat)]))
+            return not borders.intersects(shapely.LineString([(lon, lat), (town.lon, town.lat)]))
 
         nearest = self._towns.find_nearest(lat, lon)
         if is_same_side(nearest):
@@ -60,7 +61,7 @@ class Locator:
         nearby = self._towns.list_nearby(lat, lon, TOWN_SEARCH_RADIUS_DEG)
         return next(filter(is_same_side, nearby), nearest)
 
-    def _select_borders(self, lat: float, lon: float) -> shapely.Geometry:
+    def _select_borders(self, lat: float, lon: float) -> BaseGeometry:
         point = shapely.Point(lon, lat)
         if shapely.dwithin(self._borders, point, TOWN_SEARCH_RADIUS_DEG):
             return self._borders

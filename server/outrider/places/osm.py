@@ -8,6 +8,7 @@ import osmium
 import shapely
 from osmium.filter import EntityFilter, IdFilter, KeyFilter, TagFilter
 from osmium.osm import NODE, RELATION, WAY, Node, Relation, TagList, Way
+from shapely.geometry.base import BaseGeometry
 
 type Tags = TagList | dict[str, str]
 
@@ -56,7 +57,7 @@ def get_lines(way: Way) -> list[shapely.LineString]:
         return [shapely.LineString(run) for run in runs if len(set(run)) > 1]
 
 
-def assemble_area(lines: list[shapely.LineString], max_gap_share: float) -> shapely.Geometry:
+def assemble_area(lines: list[shapely.LineString], max_gap_share: float) -> BaseGeometry:
     """Join `lines` into rings and return the area inside an odd number of them, maybe empty.
 
     An open ring is closed when its gap is at most `max_gap_share` of its length, or else dropped.

@@ -61,8 +61,8 @@ def _get_locator(connection: sqlite3.Connection | None) -> Locator:
     if connection is None:
         return Locator(get_town_index())
     towns = [Town(*row) for row in connection.execute("SELECT * FROM towns")]
-    borders = [shapely.from_wkb(line) for (line,) in connection.execute("SELECT line FROM borders")]
-    return Locator(TownIndex(towns), borders)
+    borders = shapely.from_wkb([line for (line,) in connection.execute("SELECT line FROM borders")])
+    return Locator(TownIndex(towns), list(borders))
 
 
 def _describe_road(road: NearbyRoad) -> str:

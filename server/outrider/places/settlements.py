@@ -9,6 +9,7 @@ import shapely
 
 from outrider.places.names import get_alternate_names, get_name, normalize_name
 from outrider.places.osm import read_nodes
+from outrider.places.shapes import create_points
 from outrider.places.towns import Town, load_towns
 
 # The population assumed for each value of the `place` tag, where none is tagged.
@@ -67,8 +68,8 @@ def read_settlements(extract_path: Path) -> tuple[list[Settlement], list[Town]]:
 
 def select_distinct_towns(towns: list[Town], settlements: list[Settlement]) -> list[Town]:
     """Drop the bundled towns that should be searchable but not name a position on their own."""
-    tree = shapely.STRtree([shapely.Point(item.lon, item.lat) for item in settlements])
-    points = shapely.points([(town.lon, town.lat) for town in towns])
+    tree = shapely.STRtree(create_points([(item.lon, item.lat) for item in settlements]))
+    points = create_points([(town.lon, town.lat) for town in towns])
     overlapping = set(tree.query(points, "dwithin", OVERLAP_RADIUS_DEG)[0].tolist())
     return [
         town
@@ -79,10 +80,8 @@ def select_distinct_towns(towns: list[Town], settlements: list[Settlement]) -> l
 
 def _find_duplicates(settlements: list[Settlement], towns: list[Town]) -> dict[int, Settlement]:
     """Map the index of a town to the largest nearby settlement that has one of its names."""
-    if not settlements:
-        return {}
-    tree = shapely.STRtree(shapely.points([(item.lon, item.lat) for item in settlements]))
-    town_points = shapely.points([(town.lon, town.lat) for town in towns])
+    tree = shapely.STRtree(create_points([(item.lon, item.lat) for item in settlements]))
+    town_points = create_points([(town.lon, town.lat) for town in towns])
     neighbours = defaultdict(list)
     for town_index, index in tree.query(town_points, "dwithin", DUPLICATE_RADIUS_DEG).T.tolist():
         neighbours[town_index].append(index)

@@ -2,15 +2,16 @@
 
 import csv
 import gzip
+import math
 from collections.abc import Sequence
 from functools import cache
 from typing import NamedTuple
 
 import numpy as np
 import shapely
-from numpy.typing import ArrayLike, NDArray
 
 from outrider.data import DATA_DIRECTORY
+from outrider.places.shapes import create_points
 
 COUNTRY_NAMES = {
     "AD": "Andorra",
@@ -61,15 +62,16 @@ class TownIndex:
 
     def __init__(self, towns: Sequence[Town]) -> None:
         self._towns = towns
-        lats, lons = [town.lat for town in towns], [town.lon for town in towns]
-        self._tree = shapely.STRtree(shapely.points(lons, _to_mercator_deg(lats)))
+        self._tree = shapely.STRtree(
+            create_points([_project(item.lat, item.lon) for item in towns])
+        )
 
     def find_nearest(self, lat: float, lon: float) -> Town:
-        return self._towns[self._tree.nearest(shapely.Point(lon, _to_mercator_deg(lat)))]
+        return self._towns[int(self._tree.nearest(shapely.Point(_project(lat, lon))))]
 
     def list_nearby(self, lat: float, lon: float, radius_deg: float) -> list[Town]:
         """Return the towns within `radius_deg` of longitude, the nearest first."""
-        point = shapely.Point(lon, _to_mercator_deg(lat))
+        point = shapely.Point(_project(lat, lon))
         indices = self._tree.query(point, "dwithin", radius_deg)
         distances = shapely.distance(self._tree.geometries[indices], point)
         return [self._towns[index] for index in indices[np.argsort(distances)]]
@@ -104,6 +106,6 @@ def get_town_index() -> TownIndex:
     return TownIndex(load_towns())
 
 
-def _to_mercator_deg(lat: ArrayLike) -> NDArray[np.float64]:
-    """Stretch latitudes so that, locally, a degree is as long as one of longitude."""
-    return np.asarray(np.degrees(np.arcsinh(np.tan(np.radians(lat)))))
+def _project(lat: float, lon: float) -> tuple[float, float]:
+    """Return Mercator x and y, in which a degree is locally as long on both axes."""
+    return lon, math.degrees(math.asinh(math.tan(math.radians(lat))))

@@ -12,8 +12,6 @@ from outrider.data import DATA_DIRECTORY
 WORLD_PATH = DATA_DIRECTORY / "world.npz"
 COORDINATE_SCALE = 10_000
 
-type Geometries = NDArray[np.object_]
-
 
 @dataclass(frozen=True)
 class World:

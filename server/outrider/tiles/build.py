@@ -3,13 +3,15 @@
 import sqlite3
 import uuid
 from collections import defaultdict
+from collections.abc import Sequence
 from pathlib import Path
 
 import numpy as np
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from outrider.places import osm
-from outrider.places.world import Geometries
+from outrider.places.shapes import Geometries
 from outrider.tiles.coastline import ZONE_RADIUS, build_coast
 from outrider.tiles.database import FEATURE_DATABASE
 from outrider.tiles.features import repair_polygons, write_features
@@ -48,20 +50,18 @@ def build_features(extract_path: Path, region_directory: Path) -> None:
         coast_zone = _write_coast(connection, project_geometries(coastlines))
         _write_borders(connection, project_geometries(borders), coast_zone)
         point_labels = read_point_labels(extract_path)
-        write_labels(connection, place_labels(point_labels, road_labels.list_candidates()))
+        write_labels(connection, place_labels(point_labels, road_labels.list_candidates))
 
 
 class _LayerWriter:
     """Collects shapes in degrees and writes them in batches."""
 
     def __init__(self, connection: sqlite3.Connection) -> None:
-        self.extent: shapely.Geometry = shapely.Polygon()
+        self.extent: BaseGeometry = shapely.Polygon()
         self._connection = connection
-        self._batches: dict[str, list[shapely.Geometry]] = defaultdict(list)
+        self._batches: dict[str, list[BaseGeometry]] = defaultdict(list)
 
-    def add_shapes(
-        self, layer: str, shapes: list[shapely.LineString] | list[shapely.Geometry]
-    ) -> None:
+    def add_shapes(self, layer: str, shapes: Sequence[BaseGeometry]) -> None:
         """A closed line in an area layer is the outline of a polygon."""
         self._batches[layer] += shapes
         if len(self._batches[layer]) >= BATCH_SIZE:
@@ -116,7 +116,7 @@ def _add_relations(extract_path: Path, writer: _LayerWriter) -> list[shapely.Lin
     return borders
 
 
-def _assemble_area(layer: str, lines: list[shapely.LineString]) -> shapely.Geometry:
+def _assemble_area(layer: str, lines: list[shapely.LineString]) -> BaseGeometry:
     return osm.assemble_area(lines, MAX_WATER_GAP_SHARE if layer == "water" else MAX_GAP_SHARE)
 
 
@@ -124,14 +124,16 @@ def _to_valid_polygons(shapes: Geometries) -> Geometries:
     is_outline = shapely.get_type_id(shapes) == shapely.GeometryType.LINESTRING
     outlines = shapes[is_outline & (shapely.get_num_points(shapes) > 3)]
     points, indices = shapely.get_coordinates(outlines, return_index=True)
-    outlined = shapely.polygons(shapely.linearrings(points, indices=indices)) if len(points) else []
-    polygons = np.concatenate([outlined, shapes[~is_outline]])
+    polygons = shapes[~is_outline]
+    if len(outlines):
+        rings = shapely.linearrings(points, indices=indices)
+        polygons = np.concatenate([polygons, np.asarray(shapely.polygons(rings))])
     is_invalid = ~shapely.is_valid(polygons)
     polygons[is_invalid] = repair_polygons(polygons[is_invalid])
     return shapely.get_parts(polygons)
 
 
-def _write_coast(connection: sqlite3.Connection, coastlines: Geometries) -> shapely.Geometry:
+def _write_coast(connection: sqlite3.Connection, coastlines: Geometries) -> BaseGeometry:
     """Write the sea, and return the zone in which it replaces Natural Earth's."""
     if len(coastlines) == 0:
         return shapely.Polygon()
@@ -143,13 +145,13 @@ def _write_coast(connection: sqlite3.Connection, coastlines: Geometries) -> shap
 
 
 def _write_borders(
-    connection: sqlite3.Connection, lines: Geometries, coast_zone: shapely.Geometry
+    connection: sqlite3.Connection, lines: Geometries, coast_zone: BaseGeometry
 ) -> None:
     if len(lines) == 0:
         return
-    borders = shapely.line_merge(shapely.union_all(lines))
+    merged = shapely.line_merge(shapely.union_all(lines))
     # The sea of the coast zone is drawn over the borders, and hides the rest of a maritime one.
-    borders = shapely.intersection(borders, shapely.union(get_land_near(borders), coast_zone))
+    borders = shapely.intersection(merged, shapely.union(get_land_near(merged), coast_zone))
     zone = shapely.buffer(shapely.simplify(borders, ZONE_RADIUS / 10), ZONE_RADIUS, quad_segs=4)
     parts = shapely.get_parts(borders)
     write_features(connection, "border", parts[shapely.length(parts) > 0])

@@ -8,7 +8,7 @@ import shapely
 from numpy.typing import NDArray
 from PIL import Image, ImageColor, ImageDraw
 
-from outrider.places.world import Geometries
+from outrider.places.shapes import Geometries
 from outrider.tiles.features import clip_shapes, select_shapes
 from outrider.tiles.projection import PIXELS_PER_POINT, TILE_SIZE_PX, Tile, get_units_per_point
 from outrider.tiles.style import COLORS, MapStyle, get_color
@@ -113,7 +113,7 @@ class Canvas:
 
     def _scale_points(self, points: NDArray[np.float64]) -> NDArray[np.int64]:
         scale = SAMPLES_PER_POINT / self._units_per_point
-        return np.floor((points - self._origin) * scale).astype(np.int64)
+        return np.asarray(np.floor((points - self._origin) * scale), dtype=np.int64)
 
 
 def _to_samples(width_pt: float) -> int:

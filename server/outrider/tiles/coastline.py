@@ -8,9 +8,10 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
+from shapely.geometry.base import BaseGeometry
 
+from outrider.places.shapes import Geometries, create_points
 from outrider.places.towns import load_towns
-from outrider.places.world import Geometries
 from outrider.tiles.projection import Points, project_points
 from outrider.tiles.world import get_land_near
 
@@ -22,14 +23,14 @@ SIDE_SAMPLE_OFFSET = 0.01
 
 
 class Coast(NamedTuple):
-    zone: shapely.Geometry
+    zone: BaseGeometry
     sea: Geometries  # The polygons of `zone` that are not land.
 
 
 def build_coast(coastlines: Geometries) -> Coast:
     """Build the zone and its sea from one or more directed lines, in map units."""
     lines = _bridge_gaps(_merge_lines(coastlines))
-    outline = shapely.multilinestrings(shapely.simplify(lines, ZONE_RADIUS / 10))
+    outline = shapely.MultiLineString(list(shapely.simplify(lines, ZONE_RADIUS / 10)))
     zone = shapely.buffer(outline, ZONE_RADIUS, quad_segs=4)
     crossings = shapely.intersection(get_land_near(zone).boundary, zone.boundary)
     connectors = [
@@ -63,7 +64,7 @@ def _bridge_gaps(lines: Geometries) -> Geometries:
 
 
 def _connect_to_edge(
-    end: shapely.Point, zone: shapely.Geometry, crossings: shapely.Geometry
+    end: shapely.Point, zone: BaseGeometry, crossings: BaseGeometry
 ) -> shapely.LineString:
     target = crossings if shapely.dwithin(end, crossings, MAX_GAP) else zone.boundary
     start, stop = shapely.get_coordinates(shapely.shortest_line(end, target))
@@ -73,7 +74,7 @@ def _connect_to_edge(
 
 def _keep_towns_on_land(sea: Geometries, connectors: list[shapely.LineString]) -> Geometries:
     """A connector is a guess, so the land bulges around a town that it leaves in the sea."""
-    towns = shapely.points(project_points([(town.lon, town.lat) for town in load_towns()]))
+    towns = create_points(project_points([(town.lon, town.lat) for town in load_towns()]))
     for town in towns[shapely.STRtree(towns).query(sea, "contains")[1]]:
         for connector in connectors:
             if town.dwithin(connector, ZONE_RADIUS):
@@ -92,6 +93,6 @@ def _count_sea_votes(faces: Geometries, lines: Geometries) -> Points:
     right = vectors[:, ::-1] * [-1, 1] / np.hypot(*vectors.T)[:, None] * SIDE_SAMPLE_OFFSET
     votes = np.zeros(len(faces))
     for side in (1, -1):
-        samples = shapely.STRtree(shapely.points(midpoints + side * right))
+        samples = shapely.STRtree(create_points(midpoints + side * right))
         votes += side * np.bincount(samples.query(faces, "contains")[0], minlength=len(faces))
     return votes

@@ -9,7 +9,7 @@ import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from outrider.places.world import Geometries
+from outrider.places.shapes import Geometries
 from outrider.tiles.layers import AREA_MIN_ZOOMS, MIN_ZOOMS
 from outrider.tiles.projection import MAX_ZOOM, Bounds, Points, Tile, get_units_per_point
 

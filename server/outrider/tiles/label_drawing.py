@@ -1,5 +1,6 @@
 """Draws labels glyph by glyph, so that text can follow a road."""
 
+import cmath
 import math
 from collections import defaultdict
 from functools import lru_cache
@@ -10,7 +11,6 @@ from PIL import Image, ImageDraw, ImageFilter
 from outrider.tiles.labels import (
     TEXT_STYLES,
     Label,
-    LabelKind,
     get_advances_em,
     get_size_pt,
     load_font,
@@ -35,7 +35,6 @@ CAP_HEIGHT_EM = 0.73
 
 def draw_labels(image: Image.Image, labels: list[Label], tile: Tile, style: MapStyle) -> None:
     masks: dict[str, Image.Image] = defaultdict(lambda: Image.new("L", (MASK_SIZE_PX,) * 2))
-    plates = Image.new("L", (MASK_SIZE_PX,) * 2)
     origin_px = np.array([tile.x, tile.y]) * TILE_SIZE_PX - MASK_MARGIN_PX
     for label in labels:
         size_px = get_size_pt(label.kind, tile.zoom) * PIXELS_PER_POINT
@@ -43,14 +42,13 @@ def draw_labels(image: Image.Image, labels: list[Label], tile: Tile, style: MapS
         reach_px = len(label.text) * size_px if len(path) == 1 else 0
         if _touches_mask(path, size_px + reach_px):
             _draw_text(masks[TEXT_STYLES[label.kind].color], label, path, size_px)
-            if label.kind is LabelKind.ROAD_NUMBER:
-                _draw_plate(plates, label, path[0], size_px)
     if not masks:
         return
 
+    all_text = Image.new("L", (MASK_SIZE_PX,) * 2)
     for mask in masks.values():
-        plates.paste(255, mask=mask)
-    masks = {"halo": plates.filter(HALO_BLUR).point(HALO_OPACITIES), **masks}
+        all_text.paste(255, mask=mask)
+    masks = {"halo": all_text.filter(HALO_BLUR).point(HALO_OPACITIES), **masks}
     for color, mask in masks.items():
         image.paste(get_color(style, color), (-MASK_MARGIN_PX, -MASK_MARGIN_PX), mask)
 
@@ -99,13 +97,10 @@ def _paste_rotated(mask: Image.Image, glyph: Image.Image, centre: complex, angle
     radius = glyph.width // 2
     left, top = math.floor(centre.real) - radius, math.floor(centre.imag) - radius
     # Horizontal text stays on whole pixel rows, which keeps it sharp.
-    shift = (centre.real % 1, centre.imag % 1 if angle else 0)
-    rotated = glyph.rotate(-math.degrees(angle), Image.Resampling.BICUBIC, translate=shift)
+    target = complex(radius + centre.real % 1, radius + (centre.imag % 1 if angle else 0))
+    # The matrix maps each output pixel back to the upright glyph.
+    turn = cmath.rect(1, -angle)
+    offset = complex(radius, radius) - turn * target
+    matrix = (turn.real, -turn.imag, offset.real, turn.imag, turn.real, offset.imag)
+    rotated = glyph.transform(glyph.size, Image.Transform.AFFINE, matrix, Image.Resampling.BICUBIC)
     mask.paste(255, (left, top), rotated)
-
-
-def _draw_plate(mask: Image.Image, label: Label, centre: Points, size_px: float) -> None:
-    half_width_em = sum(get_advances_em(label.kind, label.text)) / 2
-    half_size = np.array([half_width_em + 0.2, 0.55]) * size_px
-    corners = np.floor([*(centre - half_size), *(centre + half_size)]).tolist()
-    ImageDraw.Draw(mask).rectangle(corners, fill=255)

@@ -1,12 +1,12 @@
 """Chooses the labels of each zoom, so that none overlap."""
 
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 
 import numpy as np
 import shapely
 from numpy.typing import NDArray
 
-from outrider.places.world import Geometries
+from outrider.places.shapes import Geometries, create_points
 from outrider.tiles.labels import Label, LabelKind, estimate_width_em, get_size_pt
 from outrider.tiles.projection import MAX_ZOOM, get_units_per_point
 
@@ -19,7 +19,9 @@ ROAD_CLEARANCE_PT = 18
 REPEAT_DISTANCE_PT = 280
 
 
-def place_labels(points: list[Label], roads_by_zoom: dict[int, list[Label]]) -> Iterator[Label]:
+def place_labels(
+    points: list[Label], list_road_labels: Callable[[int], list[Label]]
+) -> Iterator[Label]:
     """Yield the labels that fit. Both inputs list the most important candidate first.
 
     A point label appears at the first zoom that has room for it, and stays at higher zooms.
@@ -31,7 +33,7 @@ def place_labels(points: list[Label], roads_by_zoom: dict[int, list[Label]]) -> 
     for zoom in range(MAX_ZOOM + 1):
         is_visible = (min_zooms <= zoom) & (zoom <= max_zooms)
         pending = np.flatnonzero(is_visible & ~is_placed)
-        roads = roads_by_zoom.get(zoom, [])
+        roads = list_road_labels(zoom)
         if len(pending) == 0 and not roads:
             continue
         lines = horizontal.get_centre_lines(zoom)
@@ -60,19 +62,14 @@ class _HorizontalLabels:
 
 
 def _place_road_labels(labels: list[Label], obstacles: Geometries, zoom: int) -> list[Label]:
-    """Place the candidates of one zoom, which are either all names or all numbers."""
     paths = np.array([label.path for label in labels])
-    if labels[0].kind is LabelKind.ROAD:
-        lines, clearance_pt = np.asarray(shapely.linestrings(paths)), ROAD_CLEARANCE_PT
-    else:
-        lines, clearance_pt = _HorizontalLabels(labels).get_centre_lines(zoom), POINT_CLEARANCE_PT
-
+    lines = np.asarray(shapely.linestrings(paths))
     units_per_point = get_units_per_point(zoom)
-    centres = shapely.points(paths[:, paths.shape[1] // 2])
+    centres = create_points(paths[:, paths.shape[1] // 2])
     pairs = shapely.STRtree(centres).query(centres, "dwithin", REPEAT_DISTANCE_PT * units_per_point)
     _, text_ids = np.unique([label.text for label in labels], return_inverse=True)
     repeats = pairs[:, text_ids[pairs[0]] == text_ids[pairs[1]]]
-    is_selected = _select_clear(lines, obstacles, clearance_pt * units_per_point, repeats)
+    is_selected = _select_clear(lines, obstacles, ROAD_CLEARANCE_PT * units_per_point, repeats)
     return [labels[index] for index in np.flatnonzero(is_selected)]
 
 

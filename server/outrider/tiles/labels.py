@@ -56,7 +56,7 @@ TEXT_STYLES = {
     LabelKind.DISTRICT: TextStyle("600SemiBold", "district_label", {13: 9.5}, 0.08),
     LabelKind.PEAK: TextStyle("500Medium_Italic", "peak_label", {13: 10.5}),
     LabelKind.ROAD: TextStyle("600SemiBold", "road_label", {15: 10, 18: 11.5}, 0.01),
-    LabelKind.ROAD_NUMBER: TextStyle("700Bold", "road_label", {9: 9}),
+    LabelKind.ROAD_NUMBER: TextStyle("600SemiBold", "district_label", {9: 9}),
 }
 
 
@@ -92,7 +92,7 @@ def write_labels(connection: sqlite3.Connection, labels: Iterable[Label]) -> Non
         "INSERT INTO labels VALUES (?, ?, ?, ?, ?, ?, ?)",
         (
             (
-                *get_tile_at(*path[len(path) // 2].tolist(), zoom=min_zoom),
+                *get_tile_at(path[len(path) // 2, 0], path[len(path) // 2, 1], min_zoom),
                 max_zoom,
                 kind,
                 text,

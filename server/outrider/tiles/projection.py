@@ -1,10 +1,14 @@
 """Web Mercator. Map units are equatorial metres, east and south from the north-west corner."""
 
+from collections.abc import Sequence
 from typing import NamedTuple
 
 import numpy as np
 import shapely
 from numpy.typing import ArrayLike, NDArray
+from shapely.geometry.base import BaseGeometry
+
+from outrider.places.shapes import Geometries
 
 WORLD_SIZE = 40_075_016.686
 MAX_LATITUDE = 85.051129
@@ -51,5 +55,5 @@ def project_points(lon_lat: ArrayLike) -> Points:
     return np.column_stack([lon / 360 + 0.5, 0.5 - northing / (2 * np.pi)]) * WORLD_SIZE
 
 
-def project_geometries(geometries: ArrayLike) -> NDArray[np.object_]:
+def project_geometries(geometries: Sequence[BaseGeometry] | Geometries) -> Geometries:
     return shapely.transform(np.asarray(geometries, dtype=object), project_points)

@@ -8,7 +8,7 @@ import numpy as np
 import shapely
 from PIL import Image
 
-from outrider.places.world import Geometries
+from outrider.places.shapes import Geometries
 from outrider.tiles.canvas import CLIP_MARGIN_PT, Canvas
 from outrider.tiles.features import read_features, repair_polygons
 from outrider.tiles.label_drawing import draw_labels

@@ -5,6 +5,8 @@ import sqlite3
 from functools import cache
 from typing import NamedTuple
 
+from PIL import Image
+
 from outrider.config import get_settings
 from outrider.geodata.region import find_region
 from outrider.geodata.thread_pool import run_in_thread
@@ -42,7 +44,9 @@ def get_encoded_tile(tile: Tile, style: MapStyle) -> EncodedTile:
 
 def render_png(tile: Tile, style: MapStyle, connection: sqlite3.Connection | None) -> bytes:
     buffer = io.BytesIO()
-    render_tile(tile, style, connection).save(buffer, "PNG", compress_level=4)
+    # A palette halves the size. Median cut keeps flat colours exact, so no seam shows.
+    image = render_tile(tile, style, connection).quantize(256, Image.Quantize.MEDIANCUT)
+    image.save(buffer, "PNG", compress_level=4)
     return buffer.getvalue()
 
 

@@ -50,7 +50,7 @@ COLORS = {
 }
 
 # Layer: {zoom: width}. Linear between the listed zooms, constant beyond them.
-_WIDTHS = {
+_WIDTHS: dict[str, dict[int, float]] = {
     "motorway": {6: 0.7, 9: 1.2, 11: 1.3, 13: 2.4, 15: 5, 17: 13, 18: 19, 19: 28},
     "primary": {8: 0.5, 11: 1.1, 13: 2.3, 15: 5, 17: 13, 18: 19, 19: 28},
     "secondary": {9: 0.3, 10: 0.5, 11: 0.9, 13: 2, 15: 4.4, 17: 12, 18: 18, 19: 26},

@@ -3,6 +3,7 @@
 from functools import cache
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from outrider.places.world import World, load_world
 from outrider.tiles.projection import project_geometries
@@ -18,7 +19,7 @@ def load_projected_world() -> World:
     )
 
 
-def get_land_near(shape: shapely.Geometry) -> shapely.Geometry:
+def get_land_near(shape: BaseGeometry) -> BaseGeometry:
     """Return the union of the land polygons whose bounding box meets that of `shape`."""
     land = load_projected_world().land
     return shapely.union_all(shapely.make_valid(land.geometries[land.query(shape)]))
