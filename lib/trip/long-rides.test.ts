@@ -1,56 +1,20 @@
-import { START_POSITION } from "@/dev/devices/simulated-phone";
 import { scenarios } from "@/dev/scenarios/catalog";
-import { createRouteFixes } from "@/dev/scenarios/route-fixes";
-import { createSyntheticRoute, type RouteSection } from "@/dev/scenarios/synthetic-route";
-import type { Fix } from "@/lib/geo/types";
-import { createTestServices, startTestRide, type TestServices } from "@/test/helpers/test-services";
+import type { TrackPoint } from "@/lib/api/types";
+import {
+  createWindingFixes,
+  getRowSizesBytes,
+  startScriptedRide,
+} from "@/test/helpers/scripted-ride";
+import { startTestRide } from "@/test/helpers/test-services";
 
 const ANDROID_STORAGE_LIMIT_BYTES = 6_000_000;
 const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
 const LONG_TEST_TIMEOUT_MS = 180_000;
 
-const S_BEND: RouteSection[] = [
-  { straightM: 300 },
-  { arcDeg: 120, radiusM: 60 },
-  { straightM: 150 },
-  { arcDeg: -120, radiusM: 90 },
-];
-
-/** One fix a second at 60 km/h on a winding road, with 2 m of noise on each axis. */
-function createFixes(durationS: number) {
-  const sectionCount = Math.ceil(durationS / 45);
-  const sections = Array.from({ length: sectionCount }, () => S_BEND).flat();
-  const route = createSyntheticRoute(sections, { ...START_POSITION, headingDeg: 300 });
-  return createRouteFixes(route, { speedKmh: 60, noiseM: 2 }).slice(0, durationS);
-}
-
-/** Starts a ride whose fixes come from `ride` instead of the simulated motorcycle. */
-async function startScriptedRide() {
-  let trackingListener: (fix: Fix) => void;
-  const app = await createTestServices({
-    modifyAdapters({ location }) {
-      location.startTracking = async (listener) => void (trackingListener = listener);
-    },
-  });
-  await app.trip.startTrip(null);
-
-  async function ride(fixes: Fix[]) {
-    for (const fix of fixes) {
-      await app.advanceSeconds(1);
-      trackingListener({ ...fix, timeMs: app.clock.now() });
-    }
-  }
-  return { app, ride };
-}
-
-function getRowSizesBytes({ storedItems }: TestServices) {
-  return [...storedItems].map(([key, value]) => Buffer.byteLength(key + value));
-}
-
 test(
   "two hours with 30 minutes offline and one kill give a complete trail and the right distance",
   async () => {
-    const fixes = createFixes(2 * 3600);
+    const fixes = createWindingFixes(2 * 3600);
     const { app, ride } = await startScriptedRide();
 
     await ride(fixes.slice(0, 1800));
@@ -65,7 +29,7 @@ test(
 
     const uploadedLats = app.fakeApi
       .getRequests("POST /trips/{trip_id}/points")
-      .flatMap(({ body }) => (body as { points: Fix[] }).points.map(({ lat }) => lat));
+      .flatMap(({ body }) => (body as { points: TrackPoint[] }).points.map(({ lat }) => lat));
     expect(uploadedLats).toEqual(fixes.map(({ lat }) => Number(lat.toFixed(6))));
     const distanceRatio = app.getState().summary!.distanceM / fixes.at(-1)!.trueOffsetM;
     expect(Math.abs(distanceRatio - 1)).toBeLessThan(0.02);
@@ -78,10 +42,11 @@ test(
   async () => {
     const { app, ride } = await startScriptedRide();
     app.fakeApi.setOnline(false);
-    // The simulated accelerometer would take most of the test's time, and stores nothing.
+    // This stops the simulated accelerometer, which stores nothing and would dominate the run time.
+    // Deadlines then run from the fixes, as on a locked phone.
     app.phone.kill();
 
-    await ride(createFixes(12 * 3600));
+    await ride(createWindingFixes(12 * 3600));
 
     const rowSizesBytes = getRowSizesBytes(app);
     const totalBytes = rowSizesBytes.reduce((total, size) => total + size, 0);

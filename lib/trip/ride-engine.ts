@@ -72,7 +72,7 @@ export function createRideEngine(context: TripContext, parts: RideParts): RideEn
   function recoverSensors(): void {
     if (!ride) return;
     const { problems } = store.getState().protection;
-    if (problems.includes("samples_stalled")) void sensors.restartAccelerometer();
+    if (problems.includes("samples_stalled")) void sensors.startAccelerometer();
     if (problems.includes("no_gps")) void runSafely("Restarting location", sensors.startLocation);
   }
 

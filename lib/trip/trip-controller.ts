@@ -49,7 +49,7 @@ export function createTripController(options: TripControllerOptions): ManagedTri
   const { connection, outbox } = createServerLink({
     ...options,
     hasSession,
-    onIncident: (incident) => incidents.getCurrent()?.applyServerIncident(incident),
+    onIncident: (incident) => incidents.applyServerIncident(incident),
     onConnect: synchronize,
     onTripEndSent: () => void queryClient.invalidateQueries({ queryKey: TRIPS_QUERY_KEY }),
   });

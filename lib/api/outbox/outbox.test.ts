@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createMemoryStorage } from "@/dev/devices/memory-storage";
 import { createTestClock, TEST_START_MS } from "@/test/helpers/test-clock";

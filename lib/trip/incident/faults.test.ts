@@ -84,6 +84,20 @@ describe("after the app is killed", () => {
     expect(app.getPhoneState().alarm).toBe("bystander");
   });
 
+  test("a countdown that ran out does not sound again", async () => {
+    const startAlarm = jest.fn();
+    const app = await startTestRide({
+      modifyAdapters: ({ audio }) => (audio.startAlarm = startAlarm),
+    });
+    await app.crash();
+    startAlarm.mockClear();
+
+    await app.restart(90);
+
+    expect(app.getState().incident?.status).toBe("open");
+    expect(startAlarm).not.toHaveBeenCalled();
+  });
+
   test("contacts are not texted twice", async () => {
     const app = await startTestRide();
     app.fakeApi.setOnline(false);

@@ -45,8 +45,8 @@ function getAlarmNotification(incident: PhoneIncident | null): AlarmNotification
   return incident.isDelivered ? null : UNDELIVERED_NOTIFICATION;
 }
 
-function getStatusNotice(incident: PhoneIncident | null): StatusNotice | null {
-  switch (incident?.status) {
+function getStatusNotice(incident: PhoneIncident): StatusNotice | null {
+  switch (incident.status) {
     case "open":
       if (!incident.isDelivered) return null;
       return incident.isCovered
@@ -63,7 +63,7 @@ function getStatusNotice(incident: PhoneIncident | null): StatusNotice | null {
       return { title: "Alert cancelled", body: "Outrider saw that you are moving again." };
     case "closed_ok":
       return { title: "Alert closed", body: "The rescue desk confirmed that you are OK." };
-    default:
+    case "countdown":
       return null;
   }
 }
@@ -92,15 +92,27 @@ export function updateAlarm(
   }
 }
 
+function pushNotice(context: TripContext, { title, body }: StatusNotice): void {
+  const riderId = context.getRider()?.id;
+  if (!riderId) return;
+  void runSafely("Sending a push message", () =>
+    context.adapters.pushSender.send(riderId, title, body),
+  );
+}
+
 export function pushStatusChange(
   context: TripContext,
   incident: PhoneIncident,
-  previous: PhoneIncident | null,
+  previous: PhoneIncident,
 ): void {
   const notice = getStatusNotice(incident);
-  const riderId = context.getRider()?.id;
-  if (!notice || !riderId || notice.title === getStatusNotice(previous)?.title) return;
-  void runSafely("Sending a push message", () =>
-    context.adapters.pushSender.send(riderId, notice.title, notice.body),
-  );
+  if (notice && notice.title !== getStatusNotice(previous)?.title) pushNotice(context, notice);
+}
+
+/** For a rider who cancelled offline, closed the alert, and does not know of the dispatch. */
+export function pushMissedDispatch(context: TripContext): void {
+  pushNotice(context, {
+    title: "Rescue was already sent",
+    body: "Your cancellation reached the rescue desk too late. Call 112 to say that you are OK.",
+  });
 }

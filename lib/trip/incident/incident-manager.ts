@@ -1,10 +1,18 @@
+import type { Incident } from "@/lib/api/types";
 import { createMovementMonitor } from "@/lib/detection/movement-monitor";
 import type { SuspectedCrash } from "@/lib/detection/types";
 import type { Fix } from "@/lib/geo/types";
+import { runSafely } from "@/lib/run-safely";
 
 import type { TripContext } from "../context";
 import type { PhoneIncident } from "../types";
-import { createPhoneIncident, hasUnresolvedIncident, isUnresolved } from "./incident-state";
+import { pushMissedDispatch } from "./incident-alerts";
+import {
+  createPhoneIncident,
+  expireCountdown,
+  hasUnresolvedIncident,
+  isUnresolved,
+} from "./incident-state";
 import { createStoredIncident } from "./incident-storage";
 import { runIncident, type RunningIncident } from "./running-incident";
 
@@ -16,6 +24,8 @@ export interface IncidentManager {
   addFix(fix: Fix): void;
   /** Starts a countdown, unless an incident is already unresolved. */
   reportCrash(tripId: string, crash: SuspectedCrash): void;
+  /** Takes an event or an answer, which may concern an earlier incident. Undefined is a refusal. */
+  applyServerIncident(incident: Incident | undefined): void;
   /** Stops the incident and keeps it in storage. */
   stop(): void;
   /** Stops the incident and removes it. Its queued messages are still sent. */
@@ -26,9 +36,12 @@ export function createIncidentManager(context: TripContext): IncidentManager {
   const { adapters, clock, outbox, store } = context;
   const storedIncident = createStoredIncident(adapters.storage);
   const movementMonitor = createMovementMonitor();
+  const knownDispatchIds = new Set<string>();
   let current: RunningIncident | null = null;
 
   function stop(): void {
+    const { incident } = store.getState();
+    if (incident?.status === "rescue_sent") knownDispatchIds.add(incident.id);
     current?.stop();
     current = null;
   }
@@ -36,6 +49,12 @@ export function createIncidentManager(context: TripContext): IncidentManager {
   function queueCreation({ id, tripId, position, peakG, detectedAtMs }: PhoneIncident): void {
     const details = { tripId, position, peakG, detectedAtMs };
     outbox.addIncidentMessage({ kind: "incident_create", incidentId: id, ...details });
+  }
+
+  /** The incident's row may have been written when the outbox's was not. */
+  function isCreationLost({ id, status, isDelivered }: PhoneIncident): boolean {
+    const isQueued = outbox.getIncidentMessages(id).some(({ kind }) => kind === "incident_create");
+    return isUnresolved(status) && !isDelivered && !isQueued;
   }
 
   return {
@@ -48,13 +67,10 @@ export function createIncidentManager(context: TripContext): IncidentManager {
     async restore() {
       const incident = await storedIncident.read();
       if (!incident) return;
-      // The incident's row may have been written when the outbox's was not.
-      const isQueued = outbox
-        .getIncidentMessages(incident.id)
-        .some(({ kind }) => kind === "incident_create");
-      if (isUnresolved(incident.status) && !incident.isDelivered && !isQueued)
-        queueCreation(incident);
-      current = runIncident(context, incident, movementMonitor);
+      if (isCreationLost(incident)) queueCreation(incident);
+      // The killed process's notification is still on the lock screen.
+      void runSafely("Dismissing the alarm", () => adapters.notifications.dismissAlarm());
+      current = runIncident(context, expireCountdown(incident, clock.now()), movementMonitor);
     },
     reportCrash(tripId, crash) {
       if (hasUnresolvedIncident(store.getState())) return;
@@ -67,6 +83,13 @@ export function createIncidentManager(context: TripContext): IncidentManager {
       );
       queueCreation(incident);
       current = runIncident(context, incident, movementMonitor);
+    },
+    applyServerIncident(incident) {
+      current?.applyServerIncident(incident);
+      if (incident?.status !== "rescue_sent" || incident.id === store.getState().incident?.id)
+        return;
+      if (!knownDispatchIds.has(incident.id)) pushMissedDispatch(context);
+      knownDispatchIds.add(incident.id);
     },
     clear() {
       stop();

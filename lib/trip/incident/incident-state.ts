@@ -52,6 +52,12 @@ export function createPhoneIncident(
   };
 }
 
+/** Ends a countdown that ran out while the app was not running. The server ends its own. */
+export function expireCountdown(incident: PhoneIncident, nowMs: number): PhoneIncident {
+  const isOverdue = incident.status === "countdown" && incident.deadlineMs <= nowMs;
+  return isOverdue ? { ...incident, status: "open" } : incident;
+}
+
 /** The time from which contacts must be texted, or null when the rescue desk suffices. */
 export function getTextDeadlineMs(incident: PhoneIncident): number | null {
   if (!needsHelp(incident)) return null;

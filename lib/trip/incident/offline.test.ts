@@ -164,6 +164,22 @@ describe("a cancel made offline", () => {
     });
   });
 
+  test("tells the rider once of a dispatch that followed the dismissal", async () => {
+    const app = await startTestRide();
+    const { id } = await app.crash();
+    app.fakeApi.setOnline(false);
+    await app.trip.cancelIncident();
+    app.trip.dismissIncident();
+    await app.advanceSeconds(70);
+    app.fakeApi.operator.logCall(id, "answered");
+    app.fakeApi.operator.dispatchRescue(id);
+
+    app.fakeApi.setOnline(true);
+    await app.advanceSeconds(10);
+
+    expect(app.getPhoneState().pushMessages).toMatchObject([{ title: "Rescue was already sent" }]);
+  });
+
   test("cancels an incident whose acknowledgement was lost", async () => {
     const app = await startTestRide();
     app.fakeApi.setFault(CREATE, "lose_response");
