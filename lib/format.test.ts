@@ -68,7 +68,8 @@ test.each([
   ["Léa Moreau", "LM"],
   ["  éloïse de la Tour ", "ÉT"],
   ["李雷", "李"],
-  ["🏍 Club", "🏍C"],
+  ["Léa Moreau (work)", "LM"],
+  ["🏍", "🏍"],
   ["", ""],
 ])("getInitials(%p) is %p", (name, expected) => {
   expect(getInitials(name)).toBe(expected);

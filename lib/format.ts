@@ -67,9 +67,10 @@ export function formatCoordinates({ lat, lon }: LatLon): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-/** Returns the first code point of the first and last words of `name`, in upper case. */
+/** Returns the initials of the first and last words of `name` that start with a letter. */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/);
+  const words = name.split(/\s+/).filter((word) => /^\p{L}/u.test(word));
+  if (words.length === 0) return [...name.trim()][0] ?? "";
   return words
     .filter((_, index) => index === 0 || index === words.length - 1)
     .map(([initial = ""]) => initial.toUpperCase())

@@ -6,6 +6,7 @@ export const colors = {
   recessed: "#E2E8F0",
   scrim: "rgba(15, 23, 42, 0.64)",
   mapOverlay: "rgba(255, 255, 255, 0.9)",
+  controlOnDark: "rgba(255, 255, 255, 0.14)",
   navy: "#0F172A",
   navyRaised: "#1E293B",
   navyLight: "#334155",

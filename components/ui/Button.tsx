@@ -17,6 +17,8 @@ const VARIANT_TONES = {
   plain: { foreground: colors.blueText, background: "transparent" },
 };
 
+const DISABLED_TONE = { foreground: colors.textMuted, background: colors.recessed };
+
 const SIZE_METRICS = {
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, text: "bodyStrong" },
   regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl, text: "button" },
@@ -50,7 +52,7 @@ export function Button({
   "aria-label": accessibleName = label,
   style,
 }: ButtonProps): ReactElement {
-  const { foreground, background } = VARIANT_TONES[variant];
+  const { foreground, background } = isDisabled ? DISABLED_TONE : VARIANT_TONES[variant];
   const { text: textVariant, ...metrics } = SIZE_METRICS[size];
   const hasArrow = variant === "main" && size === "regular";
   return (
@@ -60,16 +62,10 @@ export function Button({
       disabled={isDisabled || isLoading}
       haptic={variant === "danger" ? "warning" : "tap"}
       onPress={onPress}
-      style={[
-        styles.button,
-        metrics,
-        { backgroundColor: background },
-        isDisabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, metrics, { backgroundColor: background }, style]}
     >
-      {variant === "main" && <Gradient style={StyleSheet.absoluteFill} />}
-      {icon && <Icon name={icon} color={iconColor ?? foreground} />}
+      {variant === "main" && !isDisabled && <Gradient style={StyleSheet.absoluteFill} />}
+      {icon && <Icon name={icon} color={iconColor && !isDisabled ? iconColor : foreground} />}
       <Text
         variant={textVariant}
         style={[hasArrow ? styles.leadingLabel : styles.centredLabel, { color: foreground }]}
@@ -92,7 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: "hidden",
   },
-  disabled: { opacity: 0.45 },
   leadingLabel: { flex: 1 },
   centredLabel: { flexShrink: 1, textAlign: "center" },
 });

@@ -31,7 +31,7 @@ export function Chip({
     <Touchable
       aria-label={label}
       haptic="selection"
-      style={[styles.chip, { backgroundColor: background }, style]}
+      style={[styles.chip, hasMenu && styles.menuChip, { backgroundColor: background }, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
+  menuChip: { gap: 2, paddingRight: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   card: { backgroundColor: colors.card },
   overlay: { backgroundColor: colors.card, boxShadow: shadows.overlay },
   plain: {},
-  onDark: { backgroundColor: colors.navyLight, borderRadius: radii.control },
+  onDark: { backgroundColor: colors.controlOnDark, borderRadius: radii.control },
 });

@@ -9,6 +9,7 @@ import type { Page } from "@/lib/pagination";
 import { useTripState } from "@/lib/services-context";
 
 import { ErrorState } from "./ErrorState";
+import { ListCell } from "./ListCell";
 import { Notice } from "./Notice";
 import { OfflineNotice } from "./OfflineNotice";
 import { Skeleton } from "./Skeleton";
@@ -81,6 +82,7 @@ export function PagedList<Item extends { id: string }>({
       refreshing={isRefreshing}
       onRefresh={refreshList}
       onEndReached={loadNextPage}
+      CellRendererComponent={ListCell}
       ListEmptyComponent={renderPlaceholder()}
       ListHeaderComponent={
         <>

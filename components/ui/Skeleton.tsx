@@ -9,6 +9,9 @@ import Animated, {
 
 import { colors, radii, spacing } from "@/lib/theme";
 
+/** A block of at least this height also shows two bars in place of its text. */
+const MIN_HEIGHT_FOR_BARS = 64;
+
 interface SkeletonProps {
   /** The accessible name, such as "Loading contacts". */
   label: string;
@@ -32,7 +35,14 @@ export function Skeleton({ label, heights }: SkeletonProps): ReactElement {
       style={[styles.blocks, animatedStyle]}
     >
       {heights.map((height, index) => (
-        <View key={index} style={[styles.block, { height }]} />
+        <View key={index} style={[styles.block, { height }]}>
+          {height >= MIN_HEIGHT_FOR_BARS && (
+            <View style={styles.bars}>
+              <View style={[styles.bar, styles.titleBar]} />
+              <View style={styles.bar} />
+            </View>
+          )}
+        </View>
       ))}
     </Animated.View>
   );
@@ -40,5 +50,8 @@ export function Skeleton({ label, heights }: SkeletonProps): ReactElement {
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.sm },
-  block: { borderRadius: radii.card, backgroundColor: colors.recessed },
+  block: { justifyContent: "flex-end", borderRadius: radii.card, backgroundColor: colors.recessed },
+  bars: { gap: spacing.sm, padding: spacing.lg },
+  bar: { width: "35%", height: 10, borderRadius: radii.badge, backgroundColor: colors.inactive },
+  titleBar: { width: "60%", height: 14 },
 });

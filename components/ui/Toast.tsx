@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.navyLight,
     boxShadow: shadows.ridingBanner,
+    // It covers the back button, which must stay usable.
+    pointerEvents: "none",
   },
   message: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { useScreenPadding } from "@/components/ui/use-screen-padding";
 import { colors, spacing } from "@/lib/theme";
 
 const MIN_WIDTH_FOR_DISPLAY_TYPE = 375;
+const LOGO_HEIGHT = 40;
 const CLEAR_NAVY = `${colors.navy}00`;
 
 export function WelcomeHero(): ReactElement {
@@ -19,17 +20,17 @@ export function WelcomeHero(): ReactElement {
   const padding = useScreenPadding();
   return (
     <View style={[styles.hero, { paddingTop: padding.top + spacing.sm }]}>
-      <View style={styles.illustration}>
-        <PassIllustration viewBox="0 -70 390 420" />
+      <View style={[styles.illustration, { top: padding.top + LOGO_HEIGHT }]}>
+        <PassIllustration viewBox="0 10 390 330" />
         <LinearGradient
           colors={[colors.navy, CLEAR_NAVY, CLEAR_NAVY, colors.navy]}
-          locations={[0.12, 0.32, 0.62, 1]}
+          locations={[0, 0.16, 0.58, 1]}
           style={StyleSheet.absoluteFill}
         />
       </View>
       <View style={styles.topBar}>
         {router.canGoBack() && <BackButton variant="onDark" />}
-        <Logo hasWordmark isOnDark height={40} />
+        <Logo hasWordmark isOnDark height={LOGO_HEIGHT} />
       </View>
       <Entrance style={styles.headline}>
         <Text

@@ -72,6 +72,7 @@ export function RidesScreen(): ReactElement {
             </EmptyState>
           ) : (
             <EmptyState
+              isIllustrated
               icon="compass-outline"
               title={EMPTY_TITLE}
               message="Know a good road? Turn one of your trips into a ride that others can follow."

@@ -7,7 +7,7 @@ import type { CommunityRide } from "@/lib/api/types";
 /** Marks the rider's own ride when others cannot see it. */
 export function VisibilityBadge({ ride }: { ride: CommunityRide }): ReactElement | null {
   const rider = useRider();
-  if (!ride.is_public) return <Badge icon="lock-outline" label="Private" />;
+  if (!ride.is_public) return <Badge icon="lock-outline" label="Private" tone="navySolid" />;
   if (ride.is_mine && !rider?.consent_community) {
     return <Badge icon="eye-off-outline" label="Hidden" tone="amber" />;
   }

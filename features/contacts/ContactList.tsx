@@ -23,13 +23,15 @@ export function ContactList(): ReactElement {
   }
   if (!contacts) return <Skeleton label="Loading contacts" heights={[116, 116, 116]} />;
 
-  // A rider who skips contacts must still learn that their phone cannot text by itself.
-  const hasSmsLimit = contacts.length > 0 ? smsStatus !== "granted" : smsStatus === "unavailable";
   return (
     <>
       <OfflineNotice message="You’re offline. Connect to add or change contacts." />
       {contacts.length === 0 ? (
-        <EmptyContacts />
+        <>
+          {/* A rider who skips contacts must still learn that their phone cannot text by itself. */}
+          {smsStatus === "unavailable" && <PermissionCard kind="sms" />}
+          <EmptyContacts />
+        </>
       ) : (
         <>
           <View style={styles.cards}>
@@ -44,9 +46,9 @@ export function ContactList(): ReactElement {
             icon="shield-check-outline"
             text="Crash texts go to every contact, even with trip sharing off."
           />
+          {smsStatus !== "granted" && <PermissionCard kind="sms" />}
         </>
       )}
-      {hasSmsLimit && <PermissionCard kind="sms" />}
     </>
   );
 }

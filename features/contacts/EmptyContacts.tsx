@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -7,12 +7,11 @@ import { IconLine } from "@/components/ui/IconLine";
 import { IconTile } from "@/components/ui/IconTile";
 import { PassIllustration } from "@/components/ui/PassIllustration";
 import { Text } from "@/components/ui/Text";
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { colors, radii, spacing } from "@/lib/theme";
 
-const MIN_WINDOW_HEIGHT_FOR_PICTURE = 640;
-
 export function EmptyContacts(): ReactElement {
-  const hasPicture = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PICTURE;
+  const hasPicture = !useIsCompact();
   return (
     <>
       <Card padding="none">

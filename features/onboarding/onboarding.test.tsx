@@ -130,7 +130,7 @@ describe("the profile step", () => {
 
     await pressButton("Continue");
 
-    expect(screen.getByText("Choose yes or no.")).toBeOnTheScreen();
+    expect(screen.getByText("Show it to the rescue desk if you crash?")).toBeOnTheScreen();
     expect(fakeApi.getRequests("PATCH /me")).toEqual([]);
   });
 
@@ -140,9 +140,9 @@ describe("the profile step", () => {
   ])("saves medical data with the answer %p", async (answer, expectedConsent) => {
     const { rider } = await fillProfileStep();
     await enterText(NOTES_LABEL, "Asthma");
-    await pressControl("radio", answer);
-
     await pressButton("Continue");
+
+    await pressButton(answer);
 
     expect(rider).toMatchObject({ medical_notes: "Asthma", consent_medical: expectedConsent });
   });

@@ -16,7 +16,7 @@ export const PERMISSION_TEXTS: Record<PermissionKind, PermissionText> = {
   location: {
     title: "Location",
     icon: "crosshairs-gps",
-    purpose: "Choose “Always”, so rescue can find you with your phone locked in a pocket.",
+    purpose: "With “Always”, rescue can find you even when your phone is locked in a pocket.",
     consequence:
       "You can’t start a protected ride without it: we wouldn’t know where to send help.",
     byStatus: {

@@ -1,15 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 
 import { FormField } from "@/components/ui/FormField";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { PhoneField } from "@/components/ui/PhoneField";
+import { ActionError } from "@/lib/api/errors";
 import { createPhoneEntry } from "@/lib/phone-number";
 import { useAdapters } from "@/lib/services-context";
 
+import { MedicalConsentSheet } from "./MedicalConsentSheet";
 import { MedicalFields } from "./MedicalFields";
-import { hasMedicalData, profileSchema } from "./schemas";
+import { needsMedicalConsent, profileSchema, type ProfileValues } from "./schemas";
 import { useRider, useUpdateRider } from "./use-rider";
 
 interface ProfileFormProps {
@@ -31,13 +33,30 @@ export function ProfileForm(props: ProfileFormProps): ReactElement {
       phone_e164: createPhoneEntry(rider?.phone_e164 ?? null, system.getRegionCode()),
       blood_type: rider?.blood_type ?? null,
       medical_notes: rider?.medical_notes ?? "",
-      // Without medical data, the stored `false` is a default and not the rider's answer.
-      consent_medical: rider && hasMedicalData(rider) ? rider.consent_medical : null,
     },
   });
 
+  const [answerConsent, setAnswerConsent] = useState<((answer: boolean | null) => void) | null>(
+    null,
+  );
+
+  /** Opens the sheet. Resolves with null when the rider closes it without an answer. */
+  async function askConsent(): Promise<boolean | null> {
+    const answer = await new Promise<boolean | null>((resolve) => setAnswerConsent(() => resolve));
+    setAnswerConsent(null);
+    return answer;
+  }
+
+  async function saveProfile(values: ProfileValues): Promise<unknown> {
+    if (!needsMedicalConsent(values, rider)) return update.mutateAsync(values);
+    const answer = await askConsent();
+    if (answer === null)
+      throw new ActionError("Not saved yet. Your medical information needs a yes or a no.");
+    return update.mutateAsync({ ...values, consent_medical: answer });
+  }
+
   return (
-    <FormScreen form={form} save={update.mutateAsync} {...props}>
+    <FormScreen form={form} save={saveProfile} {...props}>
       <FormField
         control={form.control}
         name="display_name"
@@ -64,6 +83,11 @@ export function ProfileForm(props: ProfileFormProps): ReactElement {
         )}
       />
       <MedicalFields control={form.control} />
+      <MedicalConsentSheet
+        isOpen={answerConsent !== null}
+        onAnswer={(answer) => answerConsent?.(answer)}
+        onClose={() => answerConsent?.(null)}
+      />
     </FormScreen>
   );
 }

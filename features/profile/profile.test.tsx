@@ -26,13 +26,24 @@ describe("the emergency profile", () => {
   });
 
   test("shows an edit after it is saved", async () => {
-    await openProfile();
+    await openProfile({ blood_type: "O+" });
     await pressButton("Edit profile");
     await enterText("Name", "Camille Barral");
 
     await pressButton("Save profile");
 
     expect(screen.getByRole("heading", { name: "Camille Barral" })).toBeOnTheScreen();
+  });
+
+  test("asks for consent again when the medical data changes", async () => {
+    const { rider } = await openProfile({ blood_type: "O+", consent_medical: true });
+    await pressButton("Edit profile");
+    await enterText("Medical notes (optional)", "Epilepsy");
+    await pressButton("Save profile");
+
+    await pressButton("No, keep it private");
+
+    expect(rider).toMatchObject({ medical_notes: "Epilepsy", consent_medical: false });
   });
 
   test("clears the medical data", async () => {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { BloodType } from "@/lib/api/types";
+import type { BloodType, Rider } from "@/lib/api/types";
 import { createTextSchema, personNameSchema } from "@/lib/forms";
 import { phoneEntrySchema } from "@/lib/phone-number";
 
@@ -8,31 +8,25 @@ export const BLOOD_TYPES: readonly BloodType[] = ["O+", "A+", "B+", "AB+", "O-",
 export const MAX_MEDICAL_NOTES_LENGTH = 300;
 export const MAX_SUPPORT_BODY_LENGTH = 4000;
 
-export function hasMedicalData(values: {
-  blood_type?: BloodType | null;
-  medical_notes?: string | null;
-}): boolean {
-  return !!values.blood_type || !!values.medical_notes?.trim();
+type MedicalData = Pick<Rider, "blood_type" | "medical_notes">;
+
+export function hasMedicalData(data: MedicalData): boolean {
+  return data.blood_type !== null || data.medical_notes !== null;
 }
 
-export const profileSchema = z
-  .object({
-    display_name: personNameSchema,
-    phone_e164: phoneEntrySchema,
-    blood_type: z.enum(BLOOD_TYPES).nullable(),
-    medical_notes: createTextSchema(MAX_MEDICAL_NOTES_LENGTH),
-    /** Null until the rider answers. */
-    consent_medical: z.boolean().nullable(),
-  })
-  .refine((values) => !hasMedicalData(values) || values.consent_medical !== null, {
-    path: ["consent_medical"],
-    error: "Choose yes or no.",
-  })
-  .transform(({ medical_notes, consent_medical, ...values }) => ({
-    ...values,
-    medical_notes: medical_notes || null,
-    consent_medical: consent_medical ?? undefined,
-  }));
+/** Saving new or changed medical data needs an explicit yes or no for the rescue desk. */
+export function needsMedicalConsent(next: MedicalData, stored?: MedicalData): boolean {
+  const isChanged =
+    next.blood_type !== stored?.blood_type || next.medical_notes !== stored.medical_notes;
+  return hasMedicalData(next) && isChanged;
+}
+
+export const profileSchema = z.object({
+  display_name: personNameSchema,
+  phone_e164: phoneEntrySchema,
+  blood_type: z.enum(BLOOD_TYPES).nullable(),
+  medical_notes: createTextSchema(MAX_MEDICAL_NOTES_LENGTH).transform((notes) => notes || null),
+});
 
 export type ProfileInput = z.input<typeof profileSchema>;
 export type ProfileValues = z.output<typeof profileSchema>;

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 
 export function NoTrips({ message }: { message: string }): ReactElement {
   return (
-    <EmptyState icon="road-variant" title="No trips yet" message={message}>
+    <EmptyState isIllustrated icon="road-variant" title="No trips yet" message={message}>
       <Button
         label="Go for a ride"
         onPress={() => (router.canDismiss() ? router.dismissTo("/") : router.navigate("/"))}

@@ -36,7 +36,7 @@ export function RouteDetailLayout({
           <RouteMap
             points={points}
             bends={bends}
-            topInset={padding.top + sizes.row / 2}
+            topInset={padding.top + sizes.row}
             bottomInset={PANEL_OVERLAP}
           />
         ) : (

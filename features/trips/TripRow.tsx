@@ -3,12 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { RouteThumbnail } from "@/components/map/RouteThumbnail";
 import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Trip } from "@/lib/api/types";
 import { formatDistance, formatDuration } from "@/lib/format";
 import { useAdapters } from "@/lib/services-context";
-import { radii, spacing } from "@/lib/theme";
+import { colors, radii, spacing } from "@/lib/theme";
 
 import { formatTripStart, getTripDurationS, getTripTitle } from "./trip-text";
 
@@ -26,6 +27,7 @@ interface TripRowProps {
 export function TripRow({ trip, onPress, action }: TripRowProps): ReactElement {
   const { clock } = useAdapters();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const thumbnailStyle = [styles.thumbnail, isNarrow && styles.narrowThumbnail];
   const title = getTripTitle(trip);
   const start = formatTripStart(trip, clock.now());
   const distance = formatDistance(trip.distance_m);
@@ -37,10 +39,13 @@ export function TripRow({ trip, onPress, action }: TripRowProps): ReactElement {
         onPress={onPress}
         style={styles.summary}
       >
-        <RouteThumbnail
-          polyline={trip.preview_polyline}
-          style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}
-        />
+        {trip.preview_polyline === "" ? (
+          <View style={[thumbnailStyle, styles.missingThumbnail]}>
+            <Icon name="crosshairs-off" size={28} color={colors.textMuted} />
+          </View>
+        ) : (
+          <RouteThumbnail polyline={trip.preview_polyline} style={thumbnailStyle} />
+        )}
         <View style={styles.text}>
           <Text variant="kicker" color="textMuted">
             {start}
@@ -69,7 +74,12 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: 0,
   },
-  thumbnail: { width: 92, height: 84, borderRadius: radii.control },
+  thumbnail: { width: 84, height: 84, borderRadius: radii.control },
   narrowThumbnail: { width: 68 },
+  missingThumbnail: {
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.recessed,
+  },
   text: { flex: 1, gap: 2 },
 });

@@ -1,0 +1,67 @@
+import { randomUUID } from "node:crypto";
+
+import { test } from "@/test/stack/fixtures";
+import {
+  callApi,
+  createRider,
+  openSignedInApp,
+  SAMPLE_CONTACT,
+  setOnline,
+} from "@/test/stack/phone";
+
+import {
+  clickButton,
+  createTrip,
+  failRequests,
+  getCoastLine,
+  openTab,
+  stallRequests,
+} from "./account-helpers";
+import { capture, emulateSafeArea } from "./capture";
+
+test.beforeEach(({ phone }) => emulateSafeArea(phone));
+
+test("list and detail", async ({ phone }) => {
+  const { email, token } = await createRider();
+  const line = await getCoastLine(token);
+  const tripId = await createTrip(token, line, 0);
+  await createTrip(token, line.slice(80, 330).reverse(), 1);
+  await createTrip(token, line.slice(-260), 3);
+  await createTrip(token, (await getCoastLine(token, "fast")).reverse(), 6);
+  await createTrip(token, [], 8);
+  const contact = await callApi(token, "POST", "/contacts", SAMPLE_CONTACT);
+  const message = { contact_id: contact.id, kind: "start", status: "sent" };
+  await callApi(token, "PUT", `/trips/${tripId}/share-messages/${randomUUID()}`, message);
+
+  await openSignedInApp(phone, email);
+  await openTab(phone, "Trips");
+  await phone.getByText("Time riding").waitFor();
+  await capture(phone, "trips");
+  await clickButton(phone, /^Èze to Roquebrune/);
+  await capture(phone, "trips-detail");
+  await clickButton(phone, "Delete trip");
+  await capture(phone, "trips-delete");
+  await clickButton(phone, "Delete");
+  await clickButton(phone, /^Trip without GPS/);
+  await capture(phone, "trips-detail-no-gps");
+  await clickButton(phone, "Back");
+  await setOnline(phone, false);
+  await phone.getByText("You’re offline").scrollIntoViewIfNeeded();
+  await capture(phone, "trips-offline");
+});
+
+test("no trips", async ({ phone }) => {
+  await openSignedInApp(phone, (await createRider()).email);
+  await openTab(phone, "Trips");
+  await capture(phone, "trips-empty");
+});
+
+test("failed load", async ({ phone }) => {
+  await openSignedInApp(phone, (await createRider()).email);
+  await failRequests(phone, "/trips");
+  await openTab(phone, "Trips");
+  await capture(phone, "trips-error");
+  await stallRequests(phone, "/trips");
+  await clickButton(phone, "Try again");
+  await capture(phone, "trips-loading");
+});
