@@ -3,6 +3,7 @@
 import shutil
 import tempfile
 from collections.abc import Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
 from tqdm import tqdm
@@ -12,11 +13,12 @@ from outrider.geodata.engine import Engine, contract_graph, extract_graph
 from outrider.geodata.engine_types import Dataset
 from outrider.geodata.errors import GeodataError
 from outrider.geodata.extracts import merge_extracts
+from outrider.geodata.lines import Floats
 from outrider.geodata.manifest import has_manifest, write_manifest
 from outrider.geodata.road_reader import read_segments
 from outrider.geodata.road_table import write_road_table
 from outrider.geodata.segment_speeds import write_speed_file
-from outrider.geodata.strokes import build_strokes
+from outrider.geodata.strokes import Strokes, build_strokes
 from outrider.geodata.via_points import write_via_points
 from outrider.places.build import build_places
 from outrider.tiles.build import build_features
@@ -56,7 +58,10 @@ def _check_replaceable(directory: Path) -> None:
 
 def _write_region(extracts: Sequence[Path], directory: Path) -> None:
     extract_path = directory / EXTRACT_NAME
-    with tqdm(total=STEP_COUNT, bar_format="{n}/{total} {elapsed} {desc}") as progress:
+    with (
+        tqdm(total=STEP_COUNT, bar_format="{n}/{total} {elapsed} {desc}") as progress,
+        ThreadPoolExecutor(max_workers=1) as executor,
+    ):
 
         def report_step(description: str) -> None:
             progress.n += 1
@@ -64,28 +69,37 @@ def _write_region(extracts: Sequence[Path], directory: Path) -> None:
 
         report_step("Reading the extracts")
         merge_extracts(extracts, extract_path)
-        _write_routing_data(extract_path, directory, report_step)
+        report_step("Measuring bends")
+        strokes = _read_strokes(extract_path)
+        curvatures = measure_curvatures(strokes)
+        write_road_table(directory, strokes, curvatures)
+
+        # OSRM's tools are child processes, so they run alongside the indexing.
+        datasets = executor.submit(_write_datasets, directory, strokes, curvatures, report_step)
         report_step("Indexing places")
         build_places(extract_path, directory)
         report_step("Indexing map features")
         build_features(extract_path, directory)
+        datasets.result()
+
+        report_step("Choosing via points")
+        write_via_points(directory, strokes, curvatures, Engine(directory))
     write_manifest(directory)
 
 
-def _write_routing_data(
-    extract_path: Path, directory: Path, report_step: Callable[[str], None]
-) -> None:
-    report_step("Measuring bends")
+def _read_strokes(extract_path: Path) -> Strokes:
     segments = read_segments(extract_path)
     if len(segments.node_ids) == 0:
         raise GeodataError("The extracts hold no road with its nodes")
-    strokes = build_strokes(segments)
-    curvatures = measure_curvatures(strokes)
-    write_road_table(directory, strokes, curvatures)
+    return build_strokes(segments)
 
+
+def _write_datasets(
+    directory: Path, strokes: Strokes, curvatures: Floats, report_step: Callable[[str], None]
+) -> None:
     report_step("Extracting the road graph")
     with tempfile.TemporaryDirectory(dir=directory) as graph_directory:
-        extract_graph(extract_path, Path(graph_directory))
+        extract_graph(directory / EXTRACT_NAME, Path(graph_directory))
         for dataset in Dataset:
             report_step(f"Contracting the {dataset} dataset")
             speed_file = directory / f"{dataset}.csv"
@@ -94,9 +108,6 @@ def _write_routing_data(
             contract_graph(directory / dataset, speed_file)
             speed_file.unlink()
             _make_readable(directory / dataset)
-
-    report_step("Choosing via points")
-    write_via_points(directory, strokes, curvatures, Engine(directory))
 
 
 def _make_readable(directory: Path) -> None:

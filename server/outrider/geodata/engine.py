@@ -18,7 +18,6 @@ from outrider.geodata.engine_types import (
     Manoeuvre,
     NoPathError,
     RoadPath,
-    Snap,
     Table,
     Waypoint,
 )
@@ -70,34 +69,43 @@ class Engine:
             for dataset in Dataset
         }
 
-    def snap(self, waypoint: Waypoint) -> Snap | None:
+    def snap(self, waypoint: Waypoint) -> LatLon | None:
+        """Return the nearest point of a road that fits the waypoint's bearing and radius."""
         parameters = osrm.NearestParameters(**_get_waypoint_arguments([waypoint]))
         try:
             nearest = _query(self._datasets[Dataset.DURATION].Nearest, parameters)["waypoints"][0]
         except NoPathError:
             return None
-        first_node_id, second_node_id = map(int, nearest["nodes"])
-        return Snap(_parse_position(nearest["location"]), (first_node_id, second_node_id))
+        return _parse_position(nearest["location"])
 
     def find_paths(
-        self, dataset: Dataset, waypoints: Sequence[Waypoint], alternative_count: int = 0
+        self, dataset: Dataset, start: Waypoint, end: Waypoint, alternative_count: int = 0
     ) -> list[RoadPath]:
-        routes = self._route(dataset, waypoints, alternative_count, overview="false")
+        routes = self._route(
+            dataset, [start, end], number_of_alternatives=alternative_count, overview="false"
+        )
         return [_parse_path(route["legs"][0]) for route in routes]
 
     def find_directions(
         self, dataset: Dataset, waypoints: Sequence[Waypoint], alternative_count: int = 0
     ) -> list[Directions]:
-        """Return what `find_paths` does, in the same order, with lines and manoeuvres."""
+        """Return the paths of `find_paths`, in its order, with their lines and manoeuvres."""
         routes = self._route(
             dataset,
             waypoints,
-            alternative_count,
+            number_of_alternatives=alternative_count,
+            # The waypoints in between shape the route but start no leg of their own.
+            waypoints=[0, len(waypoints) - 1] if len(waypoints) > 2 else [],
             steps=True,
             overview="full",
             geometries="polyline6",
         )
         return [_parse_directions(route) for route in routes]
+
+    def find_leg_paths(self, dataset: Dataset, waypoints: Sequence[Waypoint]) -> list[RoadPath]:
+        """Return the path from each waypoint to the next."""
+        (route,) = self._route(dataset, waypoints, overview="false")
+        return [_parse_path(leg) for leg in route["legs"]]
 
     def get_table(
         self, dataset: Dataset, sources: Sequence[Waypoint], destinations: Sequence[Waypoint]
@@ -126,17 +134,10 @@ class Engine:
         ]
 
     def _route(
-        self,
-        dataset: Dataset,
-        waypoints: Sequence[Waypoint],
-        alternative_count: int,
-        **options: object,
+        self, dataset: Dataset, waypoints: Sequence[Waypoint], /, **options: object
     ) -> OsrmObject:
         parameters = osrm.RouteParameters(
-            number_of_alternatives=alternative_count,
             annotations=["nodes", "distance"],
-            # The waypoints in between shape the route but start no leg of their own.
-            waypoints=[0, len(waypoints) - 1] if len(waypoints) > 2 else [],
             continue_straight=False,
             **_get_waypoint_arguments(waypoints),
             **options,

@@ -33,12 +33,6 @@ class Waypoint(NamedTuple):
     radius_m: float | None = None
 
 
-class Snap(NamedTuple):
-    position: LatLon
-    # The segment's nodes, in a direction that may be ridden.
-    node_ids: tuple[int, int]
-
-
 @dataclass(frozen=True)
 class RoadPath:
     """The first and last segments are partial: their outer nodes lie beyond the path's ends."""

@@ -66,7 +66,7 @@ class LegCache:
             self._directions.update(zip(legs, directions, strict=False))
             paths = [item.path for item in directions]
         else:
-            paths = engine.find_paths(dataset, [start, end], ALTERNATIVE_COUNT)
+            paths = engine.find_paths(dataset, start, end, ALTERNATIVE_COUNT)
         for leg, path in zip(legs, paths, strict=False):
             self._store_path(leg, path)
         return [self.create_candidate([leg]) for leg in legs[: len(paths)]]
@@ -74,7 +74,7 @@ class LegCache:
     def create_candidate(self, legs: Sequence[Leg]) -> Candidate:
         for leg in legs:
             if leg not in self._paths:
-                (path,) = self._region.engine.find_paths(leg.dataset, [leg.start, leg.end])
+                (path,) = self._region.engine.find_paths(leg.dataset, leg.start, leg.end)
                 self._store_path(leg, path)
         paths, leg_edges = zip(*(self._paths[leg] for leg in legs), strict=True)
         edges = np.concatenate(leg_edges)

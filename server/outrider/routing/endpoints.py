@@ -44,7 +44,7 @@ def _orient_start(region: Region, origin: LatLon, heading: float | None) -> Wayp
 
 
 def _snap_position(region: Region, position: LatLon, description: str) -> LatLon:
-    snap = region.engine.snap(Waypoint(position, radius_m=MAX_ROAD_DISTANCE_M))
-    if snap is None:
+    snapped = region.engine.snap(Waypoint(position, radius_m=MAX_ROAD_DISTANCE_M))
+    if snapped is None:
         raise ApiError(422, "no_road_data", f"There is no road data near {description}.")
-    return snap.position
+    return snapped

@@ -9,24 +9,14 @@ from outrider.errors import ApiError
 from outrider.geodata.engine_types import Dataset, NoPathError, Waypoint
 from outrider.geodata.lines import (
     Floats,
-    get_bearings_deg,
     get_distances_m,
-    get_offsets_m,
-    interpolate_points,
 )
 from outrider.geodata.region import Region
 from outrider.geometry import LatLon
 from outrider.routing.assembly import assemble_route
 from outrider.routing.endpoints import check_within_reach, create_no_route_error, resolve_start
+from outrider.routing.line_waypoints import WAYPOINT_SPACING_M, sample_line, split_at_u_turns
 from outrider.routing.schemas import Route
-
-# Between waypoints this close, the fastest path is the line itself.
-WAYPOINT_SPACING_M = 60
-MAX_WAYPOINT_COUNT = 10_000
-# A shorter segment has no reliable bearing.
-MIN_SEGMENT_LENGTH_M = 3
-# A waypoint further than this from a road lies where the map has changed since publication.
-MAX_SNAP_DISTANCE_M = 5
 
 # A rider who is on the first part of the line already is not sent back to its start.
 START_WINDOW_M = 500
@@ -46,7 +36,7 @@ def route_along_line(
     remaining_m: float | None = None,
 ) -> Route:
     """With `remaining_m`, rejoin the last `remaining_m` metres of `line` instead of its start."""
-    waypoints, offsets_m = _sample_line(np.array(line), remaining_m)
+    waypoints, offsets_m = sample_line(np.array(line), remaining_m)
     check_within_reach(origin, waypoints[0].position)
     start = resolve_start(region, origin, heading)
     is_on_road = [region.engine.snap(waypoint) is not None for waypoint in waypoints]
@@ -58,35 +48,11 @@ def route_along_line(
     window_m = _get_join_window_m(origin, waypoints, offsets_m, remaining_m is not None)
     try:
         first_index = _choose_join_index(region, start, waypoints, offsets_m, window_m)
-        legs = region.engine.find_directions(Dataset.DURATION, [start, *waypoints[first_index:]])
+        parts = split_at_u_turns([start, *waypoints[first_index:]])
+        legs = [region.engine.find_directions(Dataset.DURATION, part)[0] for part in parts]
     except NoPathError:
         raise create_no_route_error() from None
     return assemble_route(region.roads, legs)
-
-
-def _sample_line(line: Floats, remaining_m: float | None) -> tuple[list[Waypoint], Floats]:
-    """Return waypoints inside the line's segments, clear of junctions, with their offsets."""
-    vertex_offsets_m = get_offsets_m(line)
-    length_m = vertex_offsets_m[-1]
-    first_m = 0 if remaining_m is None else max(length_m - remaining_m, 0)
-    spacing_m = max(WAYPOINT_SPACING_M, length_m / MAX_WAYPOINT_COUNT)
-    targets_m = np.append(np.arange(first_m, length_m, spacing_m), length_m)
-
-    segments = np.flatnonzero(np.diff(vertex_offsets_m) >= MIN_SEGMENT_LENGTH_M)
-    if len(segments) == 0:
-        raise create_no_route_error()
-    indices = segments.take(vertex_offsets_m[segments + 1].searchsorted(targets_m), mode="clip")
-    margin_m = MIN_SEGMENT_LENGTH_M / 2
-    offsets_m = targets_m.clip(
-        vertex_offsets_m[indices] + margin_m, vertex_offsets_m[indices + 1] - margin_m
-    )
-    positions = interpolate_points(line, vertex_offsets_m, offsets_m).tolist()
-    bearings = get_bearings_deg(line[indices], line[indices + 1]).tolist()
-    waypoints = [
-        Waypoint((lat, lon), bearing, MAX_SNAP_DISTANCE_M)
-        for (lat, lon), bearing in zip(positions, bearings, strict=True)
-    ]
-    return waypoints, offsets_m
 
 
 def _get_join_window_m(

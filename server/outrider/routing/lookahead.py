@@ -3,7 +3,7 @@
 import numpy as np
 
 from outrider.errors import ApiError
-from outrider.geodata.engine_types import Waypoint
+from outrider.geodata.engine_types import Dataset, Waypoint
 from outrider.geodata.lines import (
     Floats,
     get_bearings_deg,
@@ -29,17 +29,22 @@ RANK_STEP_PENALTY_DEG = 20
 
 def find_lookahead_path(region: Region, position: LatLon, heading: float) -> LookaheadPath:
     roads = region.roads
-    snap = region.engine.snap(Waypoint(position, heading, MAX_SNAP_DISTANCE_M))
-    edge = int(roads.find_edges(np.array(snap.node_ids))[0]) if snap else NO_EDGE
-    if snap is None or edge == NO_EDGE:
+    waypoint = Waypoint(position, heading, MAX_SNAP_DISTANCE_M)
+    start = region.engine.snap(waypoint)
+    edge = NO_EDGE if start is None else _find_current_edge(region, waypoint)
+    if start is None or edge == NO_EDGE:
         raise ApiError(422, "no_road_data", "There is no road data here.")
-    if abs(get_turn_angles_deg(heading, _get_bearing_deg(roads, edge))) > 90:
-        edge ^= 1
 
-    edges = np.array(_follow_road(roads, edge, np.array(snap.position)))
-    line = _truncate_line(np.vstack([snap.position, roads.get_end_values("positions", edges)]))
+    edges = np.array(_follow_road(roads, edge, np.array(start)))
+    line = _truncate_line(np.vstack([start, roads.get_end_values("positions", edges)]))
     bends = find_bends(roads, line, get_offsets_m(line), edges[: len(line) - 1])
     return LookaheadPath(polyline=encode_line(line), bends=bends)
+
+
+def _find_current_edge(region: Region, waypoint: Waypoint) -> int:
+    # OSRM's nearest service reports a wrong second node, but an empty route reports both.
+    (path,) = region.engine.find_paths(Dataset.DURATION, waypoint, waypoint)
+    return int(region.roads.find_edges(path.node_ids)[0])
 
 
 def _follow_road(roads: RoadTable, first_edge: int, position: Floats) -> list[int]:

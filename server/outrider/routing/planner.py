@@ -10,7 +10,7 @@ from outrider.routing.candidates import Candidate, LegCache, get_shared_ratio
 from outrider.routing.defects import find_defects
 from outrider.routing.endpoints import create_no_route_error, resolve_endpoints
 from outrider.routing.modes import rank_candidates
-from outrider.routing.schemas import RouteOptions
+from outrider.routing.schemas import Route, RouteOptions
 from outrider.routing.search import find_bend_candidates
 from outrider.schemas import RouteMode
 
@@ -27,13 +27,12 @@ def plan_routes(
 ) -> RouteOptions:
     legs = LegCache(region)
     candidates = find_candidates(region, legs, origin, destination, mode, heading)
-    return RouteOptions(
-        fastest_duration_s=min(candidate.duration_s for candidate in candidates),
-        routes=[
-            assemble_route(region.roads, [legs.find_directions(leg) for leg in option.legs])
-            for option in select_options(rank_candidates(candidates, mode))
-        ],
-    )
+    routes: list[Route] = []
+    for option in select_options(rank_candidates(candidates, mode)):
+        directions = [legs.find_directions(leg) for leg in option.legs]
+        routes.append(assemble_route(region.roads, directions, [route.name for route in routes]))
+    fastest_duration_s = min(candidate.duration_s for candidate in candidates)
+    return RouteOptions(fastest_duration_s=fastest_duration_s, routes=routes)
 
 
 def find_candidates(

@@ -74,7 +74,7 @@ class Bend(ResponseModel):
 
 
 class Route(ResponseModel):
-    name: str = Field(description="The road that the route follows longest; empty if unnamed")
+    name: str = Field(description="The main road, distinct among options; may be empty")
     polyline: str
     distance_m: int
     duration_s: int

@@ -24,20 +24,18 @@ def find_bend_candidates(
     via_points = select_via_points(region, start, end, fastest.lengths_m.sum(), max_duration_s)
     if len(via_points) == 0:
         return candidates
-    needs_fast_legs = direct[0].duration_s > max_duration_s * FAST
+    # Beside a motorway, bends all the way take too long, and the fastest legs make up the time.
+    needs_fast_legs = direct[0].duration_s > max_duration_s
     fast_leg_bend_share = fastest.bend_score / 100 if needs_fast_legs else None
     graph = build_via_graph(region.engine, start, end, via_points, fast_leg_bend_share)
-    target_bend_share = direct[0].bend_score / 100 * TARGET
-    return candidates + _ride_plans(region, legs, graph, fastest, target_bend_share)
+    target_bend_share = direct[0].bend_score / 100
+    return candidates + _route_plans(region, legs, graph, fastest, target_bend_share)
 
 
-FAST = 1
-TARGET = 1.1
-
-
-def _ride_plans(
+def _route_plans(
     region: Region, legs: LegCache, graph: ViaGraph, fastest: Candidate, target_bend_share: float
 ) -> list[Candidate]:
+    """Route the best plans, banning legs with a defect, until the best plan has none."""
     max_duration_s = MAX_DURATION_RATIO * fastest.duration_s
     is_allowed = np.ones(len(graph.sources), dtype=bool)
     candidates: dict[tuple[int, ...], Candidate] = {}

@@ -1,7 +1,7 @@
 """Turns the engine's manoeuvres into the steps that a rider needs."""
 
-from collections import Counter
 from collections.abc import Sequence
+from dataclasses import replace
 
 import numpy as np
 
@@ -33,13 +33,24 @@ def locate_manoeuvres(directions: Directions) -> list[int]:
 
 
 def build_steps(
-    manoeuvres: Sequence[Manoeuvre], indices: Sequence[int], offsets_m: Floats, stroke_ids: Integers
+    manoeuvres: Sequence[Manoeuvre],
+    indices: Sequence[int],
+    offsets_m: Floats,
+    directed_strokes: Integers,
 ) -> list[Step]:
-    """`indices` locates each manoeuvre on the line, and `stroke_ids` has one id per segment."""
+    """`indices` locates each manoeuvre on the line.
+
+    `directed_strokes` holds twice the stroke id of each segment, plus 1 if ridden against it.
+    """
     steps: list[Step] = []
     for number, (manoeuvre, index) in enumerate(zip(manoeuvres, indices, strict=True)):
-        stays_on_road = 0 < index < len(stroke_ids) and stroke_ids[index - 1] == stroke_ids[index]
+        stays_on_road = (
+            0 < index < len(directed_strokes)
+            and directed_strokes[index - 1] == directed_strokes[index]
+        )
         is_terminal = number in (0, len(manoeuvres) - 1)
+        if manoeuvre.type == "depart" and not is_terminal and _is_u_turn(directed_strokes, index):
+            manoeuvre = replace(manoeuvre, type="continue", modifier="uturn")
         if is_terminal or _needs_instruction(manoeuvre, steps[-1], stays_on_road):
             steps.append(_create_step(manoeuvre, float(offsets_m[index])))
         else:
@@ -47,12 +58,8 @@ def build_steps(
     return steps
 
 
-def get_main_road_name(manoeuvres: Sequence[Manoeuvre]) -> str:
-    distances_m: Counter[str] = Counter()
-    for manoeuvre in manoeuvres:
-        if label := (manoeuvre.ref or "").partition(";")[0] or manoeuvre.name:
-            distances_m[label] += round(manoeuvre.distance_m)
-    return max(distances_m, key=distances_m.__getitem__, default="")
+def _is_u_turn(directed_strokes: Integers, index: int) -> bool:
+    return bool(directed_strokes[index - 1] == directed_strokes[index] ^ 1)
 
 
 def _needs_instruction(manoeuvre: Manoeuvre, previous: Step, stays_on_road: bool) -> bool:
@@ -63,7 +70,9 @@ def _needs_instruction(manoeuvre: Manoeuvre, previous: Step, stays_on_road: bool
         return True
     if manoeuvre.type in ROUNDABOUT_EXIT_TYPES:
         return previous.type not in ROUNDABOUT_TYPES
-    if manoeuvre.type in ("new name", "continue", "notification"):
+    if manoeuvre.type == "continue":
+        return not stays_on_road and manoeuvre.modifier != "straight"
+    if manoeuvre.type in ("new name", "notification"):
         return not stays_on_road and manoeuvre.modifier not in GENTLE_MODIFIERS
     if manoeuvre.type == "turn":
         return not (stays_on_road and manoeuvre.modifier == "straight")

@@ -8,9 +8,9 @@ from outrider.geodata.lines import Booleans, Floats, Integers, find_runs
 from outrider.routing.via_graph import ViaGraph
 
 # At each vertex, the best partial plan is kept for each of this many durations.
-DURATION_BUCKET_COUNT = 16
+DURATION_BUCKET_COUNT = 8
 # A via point has to add this much bend to be worth its detour.
-VIA_POINT_PENALTY_M = 30
+VIA_POINT_PENALTY_M = 100
 
 NO_ARC = -1
 

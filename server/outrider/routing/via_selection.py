@@ -8,11 +8,11 @@ from outrider.geodata.region import Region
 from outrider.geometry import METRES_PER_DEGREE
 
 # The straight lines through a via point add up to at most this many times the fastest route.
-MAX_DISTANCE_RATIO = 1.3
+MAX_DISTANCE_RATIO = 1.2
 # One via point is kept per grid cell, and the fastest route is this many cells long.
-CELLS_PER_ROUTE = 25
-POOL_SIZE = 120
-VIA_POINT_COUNT = 50
+CELLS_PER_ROUTE = 20
+POOL_SIZE = 70
+VIA_POINT_COUNT = 30
 
 
 def select_via_points(
@@ -23,9 +23,15 @@ def select_via_points(
     if len(pool) == 0:
         return pool
     waypoints = [Waypoint((lat, lon)) for lat, lon in pool["position"].tolist()]
-    before_s = region.engine.get_table(Dataset.DURATION, [start], waypoints).durations_s[0]
-    after_s = region.engine.get_table(Dataset.DURATION, waypoints, [end]).durations_s[:, 0]
-    indices = np.flatnonzero(before_s + after_s <= max_duration_s)[:VIA_POINT_COUNT]
+    # One table instead of two: the duration from the end stands in for the duration to it.
+    before_s, after_s = region.engine.get_table(
+        Dataset.DURATION, [start, end], waypoints
+    ).durations_s
+    totals_s = before_s + after_s
+    indices = np.flatnonzero(totals_s <= max_duration_s)
+    # Of two equally bendy points, the smaller detour leaves more time for the others.
+    values = pool["bend_length_m"][indices] / totals_s[indices] ** 2
+    indices = indices[np.argsort(-values, kind="stable")[:VIA_POINT_COUNT]]
     progress = before_s[indices] - after_s[indices]
     selected: np.ndarray = pool[indices[np.argsort(progress)]]
     return selected

@@ -2,7 +2,9 @@
 
 from apiflask import APIBlueprint
 
-from outrider.auth.guards import rider_auth
+from outrider.auth.guards import get_rider_key, rider_auth
+from outrider.config import get_settings
+from outrider.rate_limits import limiter
 from outrider.routing import service
 from outrider.routing.schemas import LookaheadPath, LookaheadQuery, RouteOptions, RoutesQuery
 
@@ -16,6 +18,7 @@ ERROR_RESPONSES: dict[int, str] = {503: "maps_unavailable: the region did not lo
 @blueprint.input(RoutesQuery, location="query", arg_name="query")
 @blueprint.output(RouteOptions)
 @blueprint.doc(responses=ERROR_RESPONSES)
+@limiter.limit(lambda: get_settings().rate_limit_routes, key_func=get_rider_key)
 def list_routes(query: RoutesQuery) -> RouteOptions:
     """Plan up to three routes in a mode.
 
