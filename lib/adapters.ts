@@ -23,7 +23,7 @@ export interface LocationAdapter {
 }
 
 export interface AccelerometerAdapter {
-  /** 50 Hz samples that continue on a locked phone, delivered in batches. */
+  /** 50 Hz samples, in batches, that continue on a locked phone. A second call restarts them. */
   start(listener: (samples: AccelerometerSample[]) => void): Promise<void>;
   stop(): Promise<void>;
 }
