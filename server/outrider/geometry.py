@@ -78,7 +78,7 @@ def encode_preview_polyline(line: Sequence[LatLon]) -> str:
 
 
 def encode_polyline(line: Sequence[LatLon]) -> str:
-    return str(polyline.encode(line, POLYLINE_PRECISION)) if line else ""
+    return polyline.encode(list(line), POLYLINE_PRECISION) if line else ""
 
 
 def decode_polyline(encoded: str) -> list[LatLon]:

@@ -7,15 +7,17 @@ from outrider.health.schemas import Health
 
 blueprint = APIBlueprint("health", __name__)
 
-DOWN_RESPONSE: dict[str, Any] = {
-    "description": "The database is unreachable",
-    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Health"}}},
+DOWN_RESPONSES: dict[int | str, dict[str, Any]] = {
+    503: {
+        "description": "The database is unreachable",
+        "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Health"}}},
+    }
 }
 
 
 @blueprint.get("/health")
 @blueprint.output(Health)
-@blueprint.doc(responses={503: DOWN_RESPONSE})
+@blueprint.doc(responses=DOWN_RESPONSES)
 def get_health() -> tuple[Health, int]:
     """Report each component. A degraded server answers 200, because it still takes incidents."""
     health = service.get_health()
