@@ -149,34 +149,37 @@ body:not(.is-live) .panel {
   border-radius: 12px;
 }
 
-/* On a wide screen the panel stands beside the map. */
+/* On a wide screen the panel floats over the map. */
 @media (min-width: 720px), (min-width: 560px) and (orientation: landscape) {
-  .is-live {
-    --panel-width: min(400px, 55vw);
-    flex-direction: row-reverse;
+  .is-live .top-bar,
+  .is-live .panel {
+    width: min(400px, 55vw);
   }
 
   .is-live .top-bar {
-    z-index: 2;
-    width: calc(var(--panel-width) - 32px);
-    padding: 0 4px 0 0;
-    background: none;
-    box-shadow: none;
-    backdrop-filter: none;
+    top: 16px;
+    left: max(16px, env(safe-area-inset-left));
   }
 
   .is-live .panel {
-    width: var(--panel-width);
-    padding: 84px 20px 20px max(20px, env(safe-area-inset-left));
-    border-radius: 0;
+    position: absolute;
+    top: 76px;
+    left: max(16px, env(safe-area-inset-left));
+    overflow-y: auto;
+    max-height: calc(100% - 92px);
+    padding: 16px;
+    border-radius: 12px;
+    box-shadow: var(--overlay-shadow);
   }
 
   .map-area .map {
     inset: 0;
   }
 
-  .map .leaflet-bottom {
-    bottom: 0;
+  .map .leaflet-bottom.leaflet-left {
+    right: 56px;
+    bottom: 4px;
+    left: auto;
   }
 
   .map.leaflet-container .leaflet-control-zoom {

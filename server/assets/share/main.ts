@@ -21,7 +21,7 @@ function setText(id: string, text: string): void {
   if (element.textContent !== text) element.textContent = text;
 }
 
-const panel = createPanel(getElement("panel"));
+const panel = createPanel(getElement("panel-content"));
 let tripMap: TripMap | undefined;
 let shownState = JSON.parse(getElement("initial-state").textContent ?? "") as PageState;
 let hasShownAlert = false;
@@ -33,13 +33,16 @@ function showState(state: PageState): void {
   const hasAlertEnded = hasShownAlert && isLive(state) && state.status !== "incident";
 
   document.title = `${state.title} · Outrider`;
-  document.body.dataset.status = state.status;
   document.body.classList.toggle("is-live", isLive(state));
   setText("connection-label", "Live trip");
   setText("notice", hasAlertEnded ? ALERT_ENDED_NOTICE : "");
   panel.showState(state);
   if (isLive(state)) {
-    tripMap ??= createTripMap(getElement("map"), getElement("follow-button"));
+    tripMap ??= createTripMap({
+      container: getElement("map"),
+      followButton: getElement("follow-button"),
+      panel: getElement("panel"),
+    });
     tripMap.showState(state);
   } else {
     tripMap?.remove();

@@ -7,6 +7,7 @@ export type PageState = {
   panel_html: string;
   position: Position | null;
   incident: Position | null;
+  has_road_data: boolean;
   trail: string | null;
   last_update_age_s: number | null;
 };

@@ -27,13 +27,12 @@
 
 .rider {
   display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 8px 12px;
+  gap: 12px;
 }
 
 .avatar {
   display: grid;
+  flex: none;
   place-items: center;
   width: 52px;
   height: 52px;
@@ -46,8 +45,19 @@
 }
 
 .rider-text {
-  flex: 1 1 8rem;
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-content: center;
+  align-items: center;
+  justify-content: space-between;
+  gap: 2px 8px;
+  min-width: 0;
   color: var(--text-muted);
+}
+
+.rider-text p {
+  width: 100%;
 }
 
 .rider h1 {
@@ -136,7 +146,6 @@
 .footnote {
   --icon-size: 18px;
   display: flex;
-  align-items: center;
   gap: 4px;
   color: var(--text-muted);
   font-size: 0.8125rem;

@@ -13,12 +13,16 @@ const EUROPE_ZOOM = 4;
 const MIN_OVERVIEW_ZOOM = 12;
 const FOLLOW_ZOOM = 15;
 const INCIDENT_ZOOM = 16;
-// The top bar covers the top of the map.
-const PADDING = { paddingTopLeft: L.point(48, 104), paddingBottomRight: L.point(64, 64) };
+// Without road data, only a coarse map shows the towns around the rider.
+const TOWNS_ONLY_ZOOM = 11;
+const MARGIN_PX = 56;
+const TOP_BAR_HEIGHT_PX = 56;
 
 export type TripMap = { showState: (state: PageState) => void; remove: () => void };
 
-export function createTripMap(container: HTMLElement, followButton: HTMLElement): TripMap {
+type MapElements = { container: HTMLElement; followButton: HTMLElement; panel: HTMLElement };
+
+export function createTripMap({ container, followButton, panel }: MapElements): TripMap {
   const style = matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light";
   const map = createMap(container, style);
   L.control.zoom({ position: "topright" }).addTo(map);
@@ -35,9 +39,10 @@ export function createTripMap(container: HTMLElement, followButton: HTMLElement)
   });
   let shownStatus: PageState["status"] | undefined;
   let isFollowing = true;
+  let closeZoom = FOLLOW_ZOOM;
 
   function showState(state: PageState): void {
-    // The panel's height changes with the state.
+    // The panel's height has changed with the state, and the observer runs only later.
     map.invalidateSize();
     const position = state.incident ?? state.position;
     followButton.hidden = !position;
@@ -56,24 +61,51 @@ export function createTripMap(container: HTMLElement, followButton: HTMLElement)
   }
 
   function moveView(state: PageState, rider: L.LatLng, points: L.LatLngTuple[]): void {
+    closeZoom = !state.has_road_data
+      ? TOWNS_ONLY_ZOOM
+      : state.incident
+        ? INCIDENT_ZOOM
+        : FOLLOW_ZOOM;
     if (state.incident && shownStatus !== "incident") {
-      map.setView(rider, INCIDENT_ZOOM, { animate: false }).panBy([0, -28], { animate: false });
+      showPoints([rider], closeZoom);
     } else if (!shownStatus) {
-      const bounds = L.latLngBounds([rider, ...points]);
-      map.fitBounds(bounds, { ...PADDING, maxZoom: FOLLOW_ZOOM, animate: false });
-      if (map.getZoom() < MIN_OVERVIEW_ZOOM) map.setView(rider, MIN_OVERVIEW_ZOOM);
+      showPoints([rider, ...points], closeZoom);
+      const minZoom = Math.min(MIN_OVERVIEW_ZOOM, closeZoom);
+      if (map.getZoom() < minZoom) showPoints([rider], minZoom);
     } else if (isFollowing && !state.incident) {
-      map.panInside(rider, PADDING);
+      map.panInside(rider, getPadding(panel));
     }
+  }
+
+  function showPoints(points: L.LatLngExpression[], maxZoom: number): void {
+    map.fitBounds(L.latLngBounds(points), { ...getPadding(panel), maxZoom, animate: false });
   }
 
   renderIcons(document, { locate: mdiCrosshairsGps });
   map.on("dragstart", () => (isFollowing = false));
   followButton.onclick = () => {
     isFollowing = true;
-    map.setView(riderMarker.getLatLng(), Math.max(map.getZoom(), FOLLOW_ZOOM));
+    showPoints([riderMarker.getLatLng()], Math.max(map.getZoom(), closeZoom));
   };
-  return { showState, remove: () => map.remove() };
+  const resizeObserver = new ResizeObserver(() => map.invalidateSize());
+  resizeObserver.observe(container);
+
+  function remove(): void {
+    resizeObserver.disconnect();
+    map.remove();
+  }
+
+  return { showState, remove };
+}
+
+/** Keeps markers clear of the top bar, or of the panel where that floats over the map. */
+function getPadding(panel: HTMLElement): L.FitBoundsOptions {
+  const isPanelFloating = getComputedStyle(panel).position === "absolute";
+  const coveredSize = isPanelFloating
+    ? L.point(panel.getBoundingClientRect().right, 0)
+    : L.point(0, TOP_BAR_HEIGHT_PX);
+  const margin = L.point(MARGIN_PX, MARGIN_PX);
+  return { paddingTopLeft: coveredSize.add(margin), paddingBottomRight: margin };
 }
 
 function createRiderIcon({ status }: PageState): L.DivIcon {

@@ -5,6 +5,7 @@ from typing import Any
 from apiflask import APIBlueprint
 from flask import Response, render_template
 
+from outrider.geodata.region import find_region
 from outrider.incidents.escalation import open_overdue_incidents
 from outrider.places.reverse import find_locality
 from outrider.sharing.schemas import ShareStatus
@@ -43,7 +44,12 @@ def build_page_state(token: str) -> dict[str, Any]:
     # The worker does this too, but its outage must not hide an alert.
     open_overdue_incidents()
     state = get_share_state(token)
-    title = TITLES[state.status].format(name=state.rider_name)
-    town = find_locality(state.position.lat, state.position.lon).town if state.position else None
-    panel_html = render_template("share/panel.html", state=state, town=town)
-    return state.model_dump(mode="json") | {"title": title, "panel_html": panel_html}
+    position, region = state.incident or state.position, find_region()
+    town = find_locality(position.lat, position.lon).town if position else None
+    return state.model_dump(mode="json") | {
+        "title": TITLES[state.status].format(name=state.rider_name),
+        "panel_html": render_template("share/panel.html", state=state, town=town),
+        "has_road_data": bool(
+            position and region and region.has_road_near(position.lat, position.lon)
+        ),
+    }

@@ -7,7 +7,7 @@
   </p>
 {% else %}
   {% set has_arrived = state.status == "arrived" %}
-  {% set detail %}{{ "Reached the destination" if has_arrived else "Finished riding" }} at {{ local_time(state.ended_at) }}{% endset %}
+  {% set detail %}{{ "Got there" if has_arrived else "Finished riding" }} at {{ local_time(state.ended_at) }}{% endset %}
   {{ rider_heading(state.rider_name, detail, "Arrived" if has_arrived else "Ended", "green" if has_arrived else "grey") }}
   <h2 class="closed-title">This trip is no longer shared</h2>
   <p class="closed-text">The position and the trail are hidden once a trip is over.</p>

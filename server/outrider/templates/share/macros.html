@@ -4,9 +4,9 @@
     <span class="avatar" aria-hidden="true">{{ words[0][0] }}{{ words[-1][0] if words | length > 1 }}</span>
     <div class="rider-text">
       <h1><bdi>{{ name }}</bdi></h1>
+      <span class="badge badge-{{ tone }}">{{ badge }}</span>
       <p>{{ detail }}</p>
     </div>
-    <span class="badge badge-{{ tone }}">{{ badge }}</span>
   </div>
 {% endmacro %}
 

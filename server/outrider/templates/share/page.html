@@ -13,7 +13,7 @@
     <script defer src="{{ url_for('static', filename='share.js') }}"></script>
     <script type="application/json" id="initial-state">{{ page | tojson }}</script>
   </head>
-  <body data-status="{{ page.status }}" class="{{ 'is-live' if page.started_at }}">
+  <body class="{{ 'is-live' if page.started_at }}">
     <header class="top-bar">
       <picture>
         <source srcset="{{ url_for('static', filename='logo-white.svg') }}" media="(prefers-color-scheme: dark)" />
@@ -25,11 +25,11 @@
       <div class="map" id="map"></div>
       <button class="map-button" id="follow-button" type="button" aria-label="Centre on the rider" data-icon="locate" hidden></button>
     </section>
-    <main class="panel">
+    <main class="panel" id="panel">
       <noscript><p class="notice live-only">Turn on JavaScript to see the map and live updates.</p></noscript>
       <p class="notice" id="notice" role="status"></p>
-      <div class="panel-content" id="panel">{{ page.panel_html | safe }}</div>
+      <div class="panel-content" id="panel-content">{{ page.panel_html | safe }}</div>
     </main>
-    <p class="visually-hidden" id="announcer" aria-live="polite" role="status"></p>
+    <p class="visually-hidden" id="announcer" role="status"></p>
   </body>
 </html>
