@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { getTileUrlTemplate } from "@/lib/map/tiles";
 import type { MapLine, MapMarker, MapProps } from "@/lib/map/types";
 import { useServices } from "@/lib/services-context";
@@ -10,7 +11,7 @@ import { MapCredit } from "./MapCredit";
 import { useMapStyle } from "./use-map-style";
 
 /** Keeps the markers at the ends of a fitted line inside the frame. */
-const MAP_MARGIN = spacing.xxxl;
+const MAP_MARGINS = { regular: spacing.xxxl, compact: spacing.xl };
 const NO_LINES: MapLine[] = [];
 
 export interface BaseMapProps extends Pick<MapProps, "camera" | "onLongPress" | "onGesture"> {
@@ -33,6 +34,7 @@ export function BaseMap({
 }: BaseMapProps): ReactElement {
   const { adapters, apiUrl } = useServices();
   const mapStyle = useMapStyle();
+  const margin = MAP_MARGINS[useIsCompact() ? "compact" : "regular"];
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: mapColors[mapStyle].land }]}>
@@ -40,10 +42,10 @@ export function BaseMap({
         {...mapProps}
         tileUrlTemplate={getTileUrlTemplate(apiUrl, mapStyle)}
         padding={{
-          top: topInset + MAP_MARGIN,
-          right: MAP_MARGIN,
-          bottom: bottomInset + MAP_MARGIN,
-          left: MAP_MARGIN,
+          top: topInset + margin,
+          right: margin,
+          bottom: bottomInset + margin,
+          left: margin,
         }}
         lines={lines}
         markers={markers}

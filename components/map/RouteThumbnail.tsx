@@ -10,7 +10,10 @@ import { createRouteLines, ROUTE_WIDTHS } from "./route-lines";
 import { StaticMap, StaticMarker } from "./StaticMap";
 import { useMapStyle } from "./use-map-style";
 
-const SMALL_LINE_WIDTH = 2.5;
+const SIZE_METRICS = {
+  small: { lineWidth: 2.5, maxTileScale: 0.6 },
+  large: { lineWidth: ROUTE_WIDTHS.overview, maxTileScale: 1 },
+};
 
 interface RouteThumbnailProps {
   /** May be empty, as for a trip without a fix. */
@@ -29,7 +32,7 @@ export function RouteThumbnail({
 }: RouteThumbnailProps): ReactElement {
   const mapStyle = useMapStyle();
   const points = useMemo(() => decodePolyline(polyline), [polyline]);
-  const lineWidth = size === "large" ? ROUTE_WIDTHS.overview : SMALL_LINE_WIDTH;
+  const { lineWidth, maxTileScale } = SIZE_METRICS[size];
 
   function renderOverlay({ getFramePoint }: StaticMapLayout): ReactElement {
     const svgPoints = points.map(getFramePoint).flatMap(({ x, y }) => [x, y]);
@@ -59,6 +62,12 @@ export function RouteThumbnail({
   }
 
   return (
-    <StaticMap points={points} mapStyle={mapStyle} style={style} renderOverlay={renderOverlay} />
+    <StaticMap
+      points={points}
+      mapStyle={mapStyle}
+      maxTileScale={maxTileScale}
+      style={style}
+      renderOverlay={renderOverlay}
+    />
   );
 }

@@ -19,6 +19,8 @@ interface StaticMapProps {
   /** The map fits these. Without any, it shows only the land colour. */
   points: LatLon[];
   mapStyle: MapStyle;
+  /** Below 1 shrinks the labels. */
+  maxTileScale?: number;
   /** Must give the map a size. */
   style: StyleProp<ViewStyle>;
   renderOverlay(layout: StaticMapLayout): ReactNode;
@@ -28,6 +30,7 @@ interface StaticMapProps {
 export function StaticMap({
   points,
   mapStyle,
+  maxTileScale,
   style,
   renderOverlay,
 }: StaticMapProps): ReactElement {
@@ -40,6 +43,7 @@ export function StaticMap({
           size,
           MARGIN_SHARE * Math.min(size.width, size.height),
           getTileUrlTemplate(apiUrl, mapStyle),
+          maxTileScale,
         )
       : null;
 

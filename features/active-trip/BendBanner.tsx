@@ -4,14 +4,11 @@ import { StyleSheet, View } from "react-native";
 import type { IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useIsCompact } from "@/components/ui/use-is-compact";
-import { getDistanceParts } from "@/lib/format";
 import type { BendWarning } from "@/lib/navigation/types";
 import { colors, radii, spacing } from "@/lib/theme";
 
+import { getDistanceAheadParts } from "./maneuvers";
 import { BannerText, LargeQuantity, RidingBanner } from "./RidingBanner";
-
-/** Closer than this, the distance would round to "0 m". */
-const AT_BEND_DISTANCE_M = 5;
 
 function getBendAppearance({ bend, isHairpin, bendCount }: BendWarning): {
   label: string;
@@ -40,11 +37,7 @@ export function BendBanner({ warning }: { warning: BendWarning }): ReactElement 
     >
       <BannerText>
         <LargeQuantity
-          quantity={
-            warning.distanceM < AT_BEND_DISTANCE_M
-              ? { value: "Now", unit: "" }
-              : getDistanceParts(warning.distanceM)
-          }
+          quantity={getDistanceAheadParts(warning.distanceM)}
           variant={isCompact ? "screenTitle" : "ridingDistance"}
           unitVariant={isCompact ? "cardTitle" : "value"}
         />

@@ -4,12 +4,12 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useIsCompact } from "@/components/ui/use-is-compact";
 import type { Step } from "@/lib/api/types";
-import { formatDistance, getDistanceParts } from "@/lib/format";
+import { formatDistance } from "@/lib/format";
 import { getInstructionText } from "@/lib/navigation/instructions";
 import { useTripState } from "@/lib/services-context";
 import type { Guidance, TripPlan } from "@/lib/trip/types";
 
-import { getManeuverIcon, getManeuverLabel } from "./maneuvers";
+import { getDistanceAheadParts, getManeuverIcon, getManeuverLabel } from "./maneuvers";
 import { MessageBanner, type BannerMessage } from "./MessageBanner";
 import { BannerText, LargeQuantity, RidingBanner } from "./RidingBanner";
 import { StepListSheet } from "./StepListSheet";
@@ -82,7 +82,7 @@ function ManeuverBanner({ step, distanceM, destinationName }: ManeuverBannerProp
     <RidingBanner icon={getManeuverIcon(step)} tone="navySolid">
       <BannerText>
         <LargeQuantity
-          quantity={getDistanceParts(distanceM)}
+          quantity={getDistanceAheadParts(distanceM)}
           variant={isCompact ? "display" : "turnDistance"}
           unitVariant={isCompact ? "ridingDetail" : "sheetTitle"}
           color="textOnDark"

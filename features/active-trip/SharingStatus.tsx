@@ -7,13 +7,16 @@ import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAction } from "@/components/ui/use-action";
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { ShareLinkForm } from "@/features/sharing/ShareLinkForm";
 import { ShareMessageList } from "@/features/sharing/ShareMessageList";
 import { useIsSharingEnabled } from "@/features/sharing/use-is-sharing-enabled";
 import type { Contact } from "@/lib/api/types";
 import { useServices } from "@/lib/services-context";
-import { colors, spacing } from "@/lib/theme";
+import { colors, sizes, spacing } from "@/lib/theme";
 import type { ActiveTrip } from "@/lib/trip/types";
+
+import { SheetCloseButton } from "./SheetCloseButton";
 
 const SHARING_STATES = {
   off: { label: "Share", icon: "account-multiple-plus-outline", color: "textMuted" },
@@ -34,6 +37,7 @@ interface SharingStatusProps {
 /** Whether the ride is shared. It opens the sheet that shares, retries and stops sharing. */
 export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactElement | null {
   const { trip } = useServices();
+  const isCompact = useIsCompact();
   const isSharingEnabled = useIsSharingEnabled();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
@@ -52,16 +56,19 @@ export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactE
         onPress={() => setIsSheetOpen(true)}
         style={[styles.target, style]}
       >
-        <Icon name={icon} color={colors[color]} />
-        <Text variant="ridingStatus" color={color}>
-          {label}
-        </Text>
+        <Icon name={icon} size={isCompact ? 26 : sizes.icon} color={colors[color]} />
+        {!isCompact && (
+          <Text variant="ridingStatus" color={color}>
+            {label}
+          </Text>
+        )}
       </Touchable>
       <Sheet
         isOpen={isSheetOpen}
         onClose={closeSheet}
         kicker="Live sharing"
-        title={isShared ? "You’re sharing this ride" : "Share this ride live?"}
+        action={<SheetCloseButton label="Back to ride" onPress={closeSheet} />}
+        title={isShared ? "You’re sharing" : "Share this ride?"}
         description={
           isShared
             ? "Anyone with the link sees your position until you stop or end the ride."
@@ -69,6 +76,15 @@ export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactE
         }
       >
         <ShareMessageList messages={messages} />
+        {isShared && (
+          <Button
+            label="Stop sharing"
+            variant="tinted"
+            size="riding"
+            isLoading={stop.isPending}
+            onPress={() => stop.mutate(undefined, { onSuccess: closeSheet })}
+          />
+        )}
         <ShareLinkForm
           plan={activeTrip.plan}
           excludedContactIds={messages.map((message) => message.contact.id)}
@@ -76,23 +92,18 @@ export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactE
           size="riding"
           onSend={share.mutate}
           onClose={closeSheet}
-        >
-          {isShared && (
-            <Button
-              label="Stop sharing"
-              variant="tinted"
-              size="riding"
-              isLoading={stop.isPending}
-              onPress={() => stop.mutate(undefined, { onSuccess: closeSheet })}
-            />
-          )}
-          <Button label="Back to ride" variant="secondary" size="riding" onPress={closeSheet} />
-        </ShareLinkForm>
+        />
       </Sheet>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  target: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    minWidth: sizes.ridingTarget,
+  },
 });

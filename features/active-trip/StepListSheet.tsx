@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { formatDistance } from "@/lib/format";
 import { getInstructionText } from "@/lib/navigation/instructions";
 import type { RouteProgress } from "@/lib/navigation/types";
-import { colors, sizes, spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/theme";
 import type { TripPlan } from "@/lib/trip/types";
 
 import { getManeuverIcon } from "./maneuvers";
+import { SheetCloseButton } from "./SheetCloseButton";
 
 interface StepListSheetProps {
   isOpen: boolean;
@@ -27,15 +27,7 @@ export function StepListSheet({ isOpen, onClose, ...props }: StepListSheetProps)
       onClose={onClose}
       kicker="Directions"
       title={props.plan.destination.name}
-      action={
-        <IconButton
-          icon="close"
-          label="Close directions"
-          size={sizes.ridingTarget}
-          style={styles.close}
-          onPress={onClose}
-        />
-      }
+      action={<SheetCloseButton label="Close directions" onPress={onClose} />}
     >
       <StepList {...props} />
     </Sheet>
@@ -64,7 +56,6 @@ function StepList({ plan, progress }: Pick<StepListSheetProps, "plan" | "progres
 }
 
 const styles = StyleSheet.create({
-  close: { backgroundColor: colors.recessed },
   list: { gap: spacing.lg },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   labels: { flex: 1 },

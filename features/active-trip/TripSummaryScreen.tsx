@@ -12,6 +12,7 @@ import { Heading } from "@/components/ui/Heading";
 import { HeroPanel } from "@/components/ui/HeroPanel";
 import { SheetBackground, SheetHandle } from "@/components/ui/Sheet";
 import { useBackButton } from "@/components/ui/use-back-button";
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { useScreenPadding } from "@/components/ui/use-screen-padding";
 import { formatTime, getDistanceParts, getDurationParts } from "@/lib/format";
 import { useServices, useTripState } from "@/lib/services-context";
@@ -32,7 +33,9 @@ function EndSheet({ summary }: { summary: TripSummary }): ReactElement {
   const { trip } = useServices();
   const padding = useScreenPadding();
   const [contentHeight, setContentHeight] = useState(0);
-  const minSheetTop = padding.top + MIN_MAP_HEIGHT;
+  const minMapBottom = padding.top + MIN_MAP_HEIGHT;
+  // On a small phone the sheet's buttons take priority over the map.
+  const minSheetTop = useIsCompact() ? padding.top : minMapBottom;
   const mapInsets = { topInset: padding.top, bottomInset: PANEL_OVERLAP };
   useBackButton(trip.dismissSummary);
 
@@ -42,7 +45,7 @@ function EndSheet({ summary }: { summary: TripSummary }): ReactElement {
       <View
         style={[
           styles.map,
-          { minHeight: minSheetTop + PANEL_OVERLAP, marginBottom: contentHeight },
+          { minHeight: minMapBottom + PANEL_OVERLAP, marginBottom: contentHeight },
         ]}
       >
         {summary.trail.length > 0 ? (

@@ -1,5 +1,6 @@
 import type { IconName } from "@/components/ui/Icon";
 import type { Step } from "@/lib/api/types";
+import { getDistanceParts, type Quantity } from "@/lib/format";
 import { getInstructionText } from "@/lib/navigation/instructions";
 
 const MODIFIER_ICONS: Record<string, IconName> = {
@@ -33,4 +34,10 @@ export function getManeuverLabel(step: Step, destinationName: string): string {
   const road = step.name || step.ref || step.destinations;
   if (step.exit) return road ? `Exit ${step.exit} · ${road}` : `Exit ${step.exit}`;
   return road || getInstructionText(step);
+}
+
+/** The distance to a manoeuvre or bend, which reads "Now" instead of "0 m". */
+export function getDistanceAheadParts(distanceM: number): Quantity {
+  const parts = getDistanceParts(distanceM);
+  return parts.value === "0" ? { value: "Now", unit: "" } : parts;
 }

@@ -58,8 +58,8 @@ function Progress({ incident }: { incident: PhoneIncident }): ReactElement {
   return (
     <>
       <CallList calls={incident.calls} expectsMoreCalls={expectsMoreCalls} />
-      <ContactTextList incident={incident} />
       <IncidentPositionCard incident={incident} />
+      <ContactTextList incident={incident} />
     </>
   );
 }
@@ -68,12 +68,15 @@ function Outcome({ incident }: { incident: PhoneIncident }): ReactElement {
   const textedNames = incident.contactTexts
     .filter(({ status }) => status === "sent")
     .map(({ contact }) => contact.name);
+  const hasEmblem = !useIsCompact() || textedNames.length === 0;
   return (
     <>
       <View style={styles.emblemArea}>
-        <View style={styles.emblem}>
-          <Icon name="shield-check" size={72} color={colors.greenOnDark} />
-        </View>
+        {hasEmblem && (
+          <View style={styles.emblem}>
+            <Icon name="shield-check" size={72} color={colors.greenOnDark} />
+          </View>
+        )}
       </View>
       {textedNames.length > 0 && !incident.isCancellationTextSent && (
         <Notice
@@ -90,13 +93,13 @@ function Outcome({ incident }: { incident: PhoneIncident }): ReactElement {
 /** Uncovers the map after a cancel within the countdown, since the rider may be moving. */
 function useFalseAlarmDismissal(incident: PhoneIncident): void {
   const { adapters, trip } = useServices();
-  const { deadlineMs } = incident;
-  const isOver = getIncidentPhase(incident) === "over";
+  const { deadlineMs, contactTexts } = incident;
+  const isFalseAlarm = getIncidentPhase(incident) === "over" && contactTexts.length === 0;
 
   useEffect(() => {
-    if (!isOver || adapters.clock.now() >= deadlineMs) return;
+    if (!isFalseAlarm || adapters.clock.now() >= deadlineMs) return;
     return adapters.clock.schedule(() => trip.dismissIncident(), FALSE_ALARM_DISPLAY_MS);
-  }, [adapters.clock, trip, isOver, deadlineMs]);
+  }, [adapters.clock, trip, isFalseAlarm, deadlineMs]);
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import { Logo } from "@/components/ui/Logo";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { useScreenPadding } from "@/components/ui/use-screen-padding";
 import { useLocationBlock } from "@/features/protection/location-block";
 import { LocationBlockCard } from "@/features/protection/LocationBlockCard";
@@ -93,6 +94,8 @@ function StartControls(): ReactElement {
   const hasMotion = useTripState(
     (state) => !state.protection.problems.includes("motion_unavailable"),
   );
+  const isCompact = useIsCompact();
+  const icon = hasMotion ? "shield-check" : "shield-off";
   return (
     <>
       <View style={styles.modeHeading}>
@@ -112,7 +115,7 @@ function StartControls(): ReactElement {
       <StartRideButton
         plan={null}
         label={hasMotion ? "Start protected ride" : "Ride without detection"}
-        icon={hasMotion ? "shield-check" : "shield-off"}
+        icon={isCompact ? undefined : icon}
         iconColor={hasMotion ? colors.greenOnDark : colors.amber}
       />
     </>

@@ -35,7 +35,7 @@ export function RouteOptionCard(props: RouteOptionCardProps): ReactElement {
       style={[styles.card, isCompact && styles.compactCard]}
     >
       {isSelected && <Gradient style={StyleSheet.absoluteFill} />}
-      <View style={!isCompact && styles.duration}>
+      <View style={isCompact ? styles.compactDuration : styles.duration}>
         <Text variant="sheetTitle" color={isSelected ? "yellow" : "text"}>
           {duration.value}
         </Text>
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   compactCard: { minHeight: 60, gap: spacing.sm, paddingHorizontal: 10 },
+  compactDuration: { minWidth: 32 },
   duration: { minWidth: 48 },
   labels: { flex: 1, gap: 2 },
 });

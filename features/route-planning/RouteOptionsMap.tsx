@@ -8,6 +8,7 @@ import { FinishMarker, StartMarker } from "@/components/map/markers";
 import { addEdge, createOverviewLines, ROUTE_WIDTHS } from "@/components/map/route-lines";
 import { useMapStyle } from "@/components/map/use-map-style";
 import { Text } from "@/components/ui/Text";
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { formatDuration } from "@/lib/format";
 import { decodePolyline } from "@/lib/geo/polyline";
 import type { LatLon } from "@/lib/geo/types";
@@ -30,6 +31,8 @@ interface RouteOptionsMapProps {
 export function RouteOptionsMap(props: RouteOptionsMapProps): ReactElement {
   const { origin, destination, plans, selectedIndex, topInset, onSelect } = props;
   const mapStyle = useMapStyle();
+  // On a small phone the labels would hide the lines.
+  const hasLabels = !useIsCompact() && plans.length > 1;
   const routePoints = useMemo(
     () => plans.map(({ route }) => decodePolyline(route.polyline)),
     [plans],
@@ -60,7 +63,7 @@ export function RouteOptionsMap(props: RouteOptionsMapProps): ReactElement {
   const markers: MapMarker[] = [];
   if (start) markers.push({ id: "start", position: start, content: <StartMarker /> });
   if (finish) markers.push({ id: "finish", position: finish, content: <FinishMarker /> });
-  if (plans.length > 1) {
+  if (hasLabels) {
     plans.forEach(({ route }, index) =>
       markers.push({
         id: `duration-${index}`,

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { useAction } from "@/components/ui/use-action";
+import { useIsCompact } from "@/components/ui/use-is-compact";
 import { useLocationBlock } from "@/features/protection/location-block";
 import { PermissionButton } from "@/features/protection/PermissionButton";
 import { ShareLinkForm } from "@/features/sharing/ShareLinkForm";
@@ -22,6 +23,7 @@ interface StartRideButtonProps extends Pick<
 export function StartRideButton({ plan, ...buttonProps }: StartRideButtonProps): ReactElement {
   const { trip } = useServices();
   const isSharingEnabled = useIsSharingEnabled();
+  const isCompact = useIsCompact();
   const locationBlock = useLocationBlock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
@@ -59,7 +61,7 @@ export function StartRideButton({ plan, ...buttonProps }: StartRideButtonProps):
         onClose={closeSheet}
         kicker="Before you go"
         title="Share this ride live?"
-        description="They follow you in a browser, no app needed."
+        description={isCompact ? undefined : "They follow you in a browser, no app needed."}
       >
         <ShareLinkForm plan={plan} onSend={startRide} onClose={closeSheet}>
           <Button label="Ride without sharing" variant="secondary" onPress={() => startRide([])} />

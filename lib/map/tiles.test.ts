@@ -29,6 +29,12 @@ describe("createStaticMapLayout", () => {
     expect(tiles.map((tile) => tile.url)).toContain("/tiles/light/12/2131/1493.png");
   });
 
+  it("draws tiles no larger than maxTileScale", () => {
+    const { tileSize } = createStaticMapLayout([EZE, ROQUEBRUNE], SIZE, MARGIN, TEMPLATE, 0.5);
+
+    expect(tileSize).toBeLessThanOrEqual(128);
+  });
+
   it("centres a single point", () => {
     const { x, y } = createStaticMapLayout([EZE], SIZE, MARGIN, TEMPLATE).getFramePoint(EZE);
 

@@ -1,6 +1,6 @@
 import type { LatLon } from "@/lib/geo/types";
 
-import { getBounds, getFitZoom, projectPosition, TILE_SIZE } from "./projection";
+import { getBounds, getFitZoom, MAX_TILE_ZOOM, projectPosition, TILE_SIZE } from "./projection";
 import type { Point, Size } from "./projection";
 
 export type MapStyle = "light" | "dark";
@@ -16,17 +16,21 @@ export interface StaticMapLayout {
   getFramePoint(position: LatLon): Point;
 }
 
-/** Positions the tiles of a map without gestures, so that `points` fit `margin` inside `size`. */
+/**
+ * Positions the tiles of a map without gestures, so that `points` fit `margin` inside `size`.
+ * Tiles, and so their labels, are drawn at `maxTileScale` or smaller.
+ */
 export function createStaticMapLayout(
   points: LatLon[],
   size: Size,
   margin: number,
   tileUrlTemplate: string,
+  maxTileScale = 1,
 ): StaticMapLayout {
   const bounds = getBounds(points);
   const innerSize = { width: size.width - 2 * margin, height: size.height - 2 * margin };
   const fitZoom = getFitZoom(bounds, innerSize);
-  const tileZoom = Math.round(fitZoom);
+  const tileZoom = Math.min(MAX_TILE_ZOOM, Math.ceil(fitZoom - Math.log2(maxTileScale)));
   // Whole-point tile sizes and offsets leave no seam between tiles.
   const tileSize = Math.floor(TILE_SIZE * 2 ** (fitZoom - tileZoom));
   const zoom = tileZoom + Math.log2(tileSize / TILE_SIZE);

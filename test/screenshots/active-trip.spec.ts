@@ -39,7 +39,8 @@ test("guided ride to the End sheet", async ({ phone }) => {
   await rideUntil(
     phone,
     20,
-    ({ guidance: { progress, bendWarning } }) => !bendWarning && progress!.nextStepDistanceM < 120,
+    ({ guidance: { progress, bendWarning } }) =>
+      progress && !bendWarning && progress.offsetM > 100 && progress.nextStepDistanceM < 120,
     8,
   );
   await capture(phone, "ride-next-turn");
