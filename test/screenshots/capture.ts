@@ -20,7 +20,7 @@ export async function emulateSafeArea(page: Page) {
 /** Saves `page` as DIR/WIDTHxHEIGHT/`name`.png, once transitions have ended and tiles are in. */
 export async function capture(page: Page, name: string) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
   const { width, height } = page.viewportSize()!;
   const directory = path.join(process.env.SCREENSHOT_DIRECTORY!, `${width}x${height}`);
   await page.screenshot({ path: path.join(directory, `${name}.png`) });
