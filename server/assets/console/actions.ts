@@ -69,7 +69,7 @@ function buildBody(button: HTMLElement, text: string): object {
 }
 
 function resetCallOutcome(): void {
-  for (const radio of document.querySelectorAll<HTMLInputElement>("[name=outcome]")) {
+  document.querySelectorAll<HTMLInputElement>("[name=outcome]").forEach((radio) => {
     radio.checked = radio.defaultChecked;
-  }
+  });
 }

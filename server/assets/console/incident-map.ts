@@ -13,14 +13,15 @@ type MapState = {
   accuracy_m: number;
   phone_point: L.LatLngTuple | null;
   has_road_data: boolean;
+  is_covered: boolean;
   radius_m: number;
   trail_polyline: string;
 };
 
 const POLYLINE_PRECISION = 6;
 const STREET_ZOOM = 16;
-// Without road data, a tile shows only towns, coasts and borders.
 const TOWN_ZOOM = 11;
+const COUNTRY_ZOOM = 6;
 const LABEL_OFFSET_PX = 32;
 const RADIUS_STYLE = { color: "#FCA5A5", weight: 1.5, dashArray: "4 4", fillColor: "#DC2626" };
 const ACCURACY_STYLE = { color: "#FCD34D", weight: 1, fillOpacity: 0.06 };
@@ -41,7 +42,7 @@ export function startIncidentMap(): void {
     if (!state) return;
     const bounds = L.latLng(state.crash_point).toBounds(2 * state.accuracy_m);
     if (state.phone_point) bounds.extend(state.phone_point);
-    const maxZoom = state.has_road_data ? STREET_ZOOM : TOWN_ZOOM;
+    const maxZoom = getUsefulZoom(state);
     map.fitBounds(bounds, { maxZoom, padding: [64, 64], animate: false });
   }
 
@@ -70,6 +71,12 @@ export function startIncidentMap(): void {
   addClickHandler("[data-map-control=zoom-in]", () => map.zoomIn());
   addClickHandler("[data-map-control=zoom-out]", () => map.zoomOut());
   addClickHandler("[data-map-control=center]", centerMap);
+}
+
+/** Tiles show streets in the loaded region, towns in covered countries, and elsewhere only coasts. */
+function getUsefulZoom(state: MapState): number {
+  if (state.has_road_data) return STREET_ZOOM;
+  return state.is_covered ? TOWN_ZOOM : COUNTRY_ZOOM;
 }
 
 function createOverlays(state: MapState): L.Layer[] {

@@ -12,10 +12,10 @@ const FORMATS = {
 
 /** Writes each `<time data-format>` in the browser's time zone. */
 export function renderLocalTimes(page: Document): void {
-  for (const element of page.querySelectorAll<HTMLTimeElement>("time[data-format]")) {
+  page.querySelectorAll<HTMLTimeElement>("time[data-format]").forEach((element) => {
     const format = FORMATS[element.dataset.format as keyof typeof FORMATS];
     element.textContent = format.format(new Date(element.dateTime));
-  }
+  });
 }
 
 export function startClock(): void {

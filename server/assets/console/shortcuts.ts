@@ -29,7 +29,7 @@ function handleAltKey(event: KeyboardEvent): void {
 }
 
 function findQueueLink(step: number): HTMLElement | undefined {
-  const links = [...document.querySelectorAll<HTMLElement>("[data-queue-link]")];
+  const links = Array.from(document.querySelectorAll<HTMLElement>("[data-queue-link]"));
   const selectedIndex = links.findIndex((link) => link.hasAttribute("aria-current"));
   return links[selectedIndex === -1 ? 0 : selectedIndex + step];
 }

@@ -55,4 +55,6 @@ def _select_opened() -> Select[Incident]:
         select(Incident)
         .where(Incident.opened_at.is_not(None))
         .options(joinedload(Incident.rider), joinedload(Incident.operator))
+        # The selected incident is already in the session, and may have changed since.
+        .execution_options(populate_existing=True)
     )

@@ -6,7 +6,8 @@ from uuid import uuid4
 import pytest
 
 from dev.processes import find_free_port
-from outrider.console import page_views
+from outrider.console import page_views, queries
+from outrider.database import db
 from outrider.geometry import encode_polyline
 from tests.factories import (
     build_northbound_line,
@@ -209,3 +210,19 @@ def test_answer_that_cannot_be_sent_leaves_the_message_open(rider, console, sett
 
     assert console.post(url, json={"answer": "Try this."}).status_code == 503
     assert message.answered_at is None
+
+
+def test_page_renders_when_the_incident_is_closed_between_its_queries(rider, console, monkeypatch):
+    incident = create_open_incident(rider)
+    list_recently_resolved = queries.list_recently_resolved
+
+    def close_and_list():
+        with db.engine.begin() as other_connection:
+            other_connection.exec_driver_sql(
+                "UPDATE incidents SET status = 'closed_ok', resolved_at = now()"
+            )
+        return list_recently_resolved()
+
+    monkeypatch.setattr(queries, "list_recently_resolved", close_and_list)
+
+    assert 'data-testid="incident-status">Rider OK' in get_page(console, incident)

@@ -290,7 +290,7 @@ a.value:hover {
 
   .resolution {
     grid-auto-flow: column;
-    grid-auto-columns: auto;
+    grid-auto-columns: 4fr 3fr;
   }
 
   .resolution .button {

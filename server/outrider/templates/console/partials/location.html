@@ -5,6 +5,7 @@
   "accuracy_m": incident.accuracy_m,
   "phone_point": [report.lat, report.lon] if report else none,
   "has_road_data": details.has_road_data,
+  "is_covered": incident.is_covered,
   "radius_m": MOVEMENT_RADIUS_M,
   "trail_polyline": details.trail_polyline,
 } | tojson }}'>
