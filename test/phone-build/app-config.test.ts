@@ -74,9 +74,25 @@ describe("Android", () => {
       );
     });
 
-    test("builds the patched task manager from source", () => {
-      expect(autolinking.configuration.buildFromSource).toContain("expo-task-manager");
+    test.each(["expo-location", "expo-task-manager"])("builds %s from source", (packageName) => {
+      expect(autolinking.configuration.buildFromSource).toContain(packageName);
     });
+  });
+
+  test("defers the map's padding until the map exists", () => {
+    const sourcePath =
+      "node_modules/react-native-maps/android/src/main/java/com/rnmaps/maps/MapView.java";
+
+    expect(readFileSync(sourcePath, "utf8")).toMatch(
+      /void applyBaseMapPadding\(.*\s+if \(map == null \|\|/,
+    );
+  });
+
+  test("delivers fixes without a job while the foreground service runs", () => {
+    const sourcePath =
+      "node_modules/expo-location/android/src/main/java/expo/modules/location/taskConsumers/LocationTaskConsumer.kt";
+
+    expect(readFileSync(sourcePath, "utf8")).toContain("if (mService?.isPromoted == true) {");
   });
 
   test("writes no fix, and so no speed, into a persisted job", () => {
