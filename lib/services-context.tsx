@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { createContext, useContext, type ReactElement, type ReactNode } from "react";
-import { useStore } from "zustand";
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from "react";
+import { AppState } from "react-native";
+import { useStore, type StoreApi } from "zustand";
 
 import type { Adapters } from "@/lib/adapters";
 import type { Services } from "@/lib/services";
@@ -32,9 +33,37 @@ export function useAdapters(): Adapters {
   return useServices().adapters;
 }
 
+/**
+ * A view of `store` that notifies no subscriber in the background, and catches up on return.
+ * Android queues every view update while the activity is paused, so rendering each fix on a locked
+ * phone would fill the memory and delay the crash countdown's screen after unlocking.
+ */
+function createForegroundStore<State>(store: StoreApi<State>): StoreApi<State> {
+  return {
+    ...store,
+    subscribe(listener) {
+      let notifiedState = store.getState();
+      function notifyListener(): void {
+        if (AppState.currentState === "background") return;
+        const previousState = notifiedState;
+        notifiedState = store.getState();
+        listener(notifiedState, previousState);
+      }
+      const unsubscribe = store.subscribe(notifyListener);
+      const appStateSubscription = AppState.addEventListener("change", notifyListener);
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
+  };
+}
+
 /** `selector` must return a primitive or an existing object, never a new one. */
 export function useTripState<Selection>(selector: (state: TripState) => Selection): Selection {
-  return useStore(useServices().trip.store, selector);
+  const { store } = useServices().trip;
+  const foregroundStore = useMemo(() => createForegroundStore(store), [store]);
+  return useStore(foregroundStore, selector);
 }
 
 export function useSessionState<Selection>(
