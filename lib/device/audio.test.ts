@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
 
+import type { AudioAdapter } from "@/lib/adapters";
 import { createTestClock } from "@/test/helpers/test-clock";
 
 import { createAudio } from "./audio";
@@ -12,8 +13,9 @@ jest.mock("expo-audio", () => ({
     const player = {
       playing: false,
       play: () => (player.playing = true),
-      pause: () => (player.playing = false),
-      release() {},
+      pause: jest.fn((): boolean => (player.playing = false)),
+      remove: jest.fn(),
+      release: () => (player.playing = false),
       addListener: jest.fn(),
     };
     return player;
@@ -103,4 +105,36 @@ test("holds an instruction until the bend warning has ended", async () => {
   getPlayers()[0].addListener.mock.lastCall[1]({ didJustFinish: true });
   await clock.advance(500);
   expect(Speech.speak).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ["the alarm", (audio: AudioAdapter) => audio.startAlarm("countdown")],
+  ["a clip", (audio: AudioAdapter) => audio.playClip("bend_left")],
+  ["an instruction", (audio: AudioAdapter) => audio.speak("Turn right")],
+])("replaces a sound with %s without the pause that ends iOS's audio session", (_, play) => {
+  const { audio } = setUpAudio();
+  audio.speak("Turn left");
+
+  play(audio);
+
+  expect(getPlayers().map(({ playing }) => playing)).toEqual([false, true]);
+  expect(getPlayers()[0].pause).not.toHaveBeenCalled();
+});
+
+test("pauses a stopped alarm, which ends the ducking of music", () => {
+  const { audio } = setUpAudio();
+  audio.startAlarm("countdown");
+
+  audio.stopAlarm();
+
+  expect(getPlayers()[0].pause).toHaveBeenCalled();
+});
+
+test("removes a finished clip's player from the native registry", () => {
+  const { audio } = setUpAudio();
+  audio.playClip("bend_left");
+
+  getPlayers()[0].addListener.mock.lastCall[1]({ didJustFinish: true });
+
+  expect(getPlayers()[0].remove).toHaveBeenCalled();
 });

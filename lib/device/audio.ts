@@ -37,10 +37,21 @@ function startPlayback(source: number): AudioPlayer {
   return player;
 }
 
-function endPlayback(playback: Playback | null): void {
+/** Silences a playback and keeps the audio session, for the sound that follows. */
+function releasePlayback(playback: Playback | null): void {
   playback?.cancelTimer();
-  playback?.player.pause();
+  // Android keeps a released player in its registry until `remove`.
+  playback?.player.remove();
   playback?.player.release();
+}
+
+/**
+ * Also ends the ducking of other apps. On iOS, `pause` deactivates the audio session 100 ms later
+ * unless a player is already playing, which would cut off a sound that is still loading.
+ */
+function endPlayback(playback: Playback | null): void {
+  playback?.player.pause();
+  releasePlayback(playback);
 }
 
 export function createAudio(clock: Clock): AudioAdapter {
@@ -74,16 +85,17 @@ export function createAudio(clock: Clock): AudioAdapter {
     alarm = null;
   }
 
-  function stopClip(): void {
-    endPlayback(clip);
-    clip = null;
-  }
-
   function stopSpeaking(): void {
     endPlayback(chime);
     chime = null;
     textAfterClip = null;
     void Speech.stop();
+  }
+
+  function releaseAllSounds(): void {
+    [alarm, clip, chime].forEach(releasePlayback);
+    alarm = clip = chime = null;
+    stopSpeaking();
   }
 
   function speak(text: string): void {
@@ -92,7 +104,7 @@ export function createAudio(clock: Clock): AudioAdapter {
       textAfterClip = text;
       return;
     }
-    stopSpeaking();
+    releaseAllSounds();
     // The chime ends in silence that outlasts an instruction. Speech takes no audio focus itself,
     // so the chime keeps the audio session active and the rider's music ducked.
     chime = {
@@ -105,15 +117,15 @@ export function createAudio(clock: Clock): AudioAdapter {
   }
 
   function finishClip(): void {
-    stopClip();
+    if (textAfterClip) releasePlayback(clip);
+    else endPlayback(clip);
+    clip = null;
     if (textAfterClip) speak(textAfterClip);
   }
 
   return {
     startAlarm(kind) {
-      stopAlarm();
-      stopClip();
-      stopSpeaking();
+      releaseAllSounds();
       alarm = { player: createAudioPlayer(ALARM_SOURCES[kind]), cancelTimer: scheduleAlarmCheck() };
       alarm.player.loop = true;
       alarm.player.play();
@@ -121,8 +133,7 @@ export function createAudio(clock: Clock): AudioAdapter {
     stopAlarm,
     playClip(name) {
       if (alarm) return;
-      stopClip();
-      stopSpeaking();
+      releaseAllSounds();
       clip = {
         player: startPlayback(CLIP_SOURCES[name]),
         cancelTimer: clock.schedule(finishClip, MAX_CLIP_DURATION_MS),

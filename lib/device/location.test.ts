@@ -2,6 +2,7 @@ import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { Platform } from "react-native";
 
+import { mockAppState } from "@/test/helpers/app-state";
 import { createTestClock, TEST_START_MS } from "@/test/helpers/test-clock";
 
 import { createLocation } from "./location";
@@ -9,6 +10,7 @@ import { createLocation } from "./location";
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
+  hasServicesEnabledAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -36,7 +38,11 @@ async function startTracking() {
   return { clock, location, listener, runTask };
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
+  mockAppState("active");
+});
 
 test("defines the task before any ride starts", () => {
   createLocation(createTestClock());
@@ -55,12 +61,59 @@ test("asks for a fix every second, also at rest, from a foreground service", asy
   });
 });
 
-test("does not start a task that the system has restored", async () => {
-  jest.mocked(Location.hasStartedLocationUpdatesAsync).mockResolvedValue(true);
+test("refuses to start while location services are off", async () => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
 
-  await startTracking();
+  await expect(startTracking()).rejects.toThrow("Location services are off");
+});
+
+test("does not register the task when tracking stops during its start", async () => {
+  const location = createLocation(createTestClock());
+
+  await Promise.all([location.startTracking(jest.fn()), location.stopTracking()]);
 
   expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+describe("a task that the system has restored", () => {
+  beforeEach(() => {
+    jest.mocked(Location.hasStartedLocationUpdatesAsync).mockResolvedValue(true);
+  });
+
+  test("is not restarted from the background", async () => {
+    mockAppState("background");
+
+    await startTracking();
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
+  test("is restarted in the foreground", async () => {
+    await startTracking();
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("is restarted when the app opens", async () => {
+    const setAppState = mockAppState("background");
+    const { clock } = await startTracking();
+
+    setAppState("active");
+    await clock.advance(1);
+
+    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("is not restarted when the app opens after the ride", async () => {
+    const setAppState = mockAppState("background");
+    const { clock, location } = await startTracking();
+    await location.stopTracking();
+
+    setAppState("active");
+    await clock.advance(1);
+
+    expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
 });
 
 test("keeps the spacing of fixes that arrive together", async () => {

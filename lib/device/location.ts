@@ -4,8 +4,10 @@ import { Platform } from "react-native";
 
 import type { Clock, LocationAdapter } from "@/lib/adapters";
 import type { Fix } from "@/lib/geo/types";
+import { runSafely } from "@/lib/run-safely";
 import { colors } from "@/lib/theme";
 
+import { isInForeground, subscribeToForeground } from "./foreground";
 import { createClockOffsetTracker } from "./sensor-time";
 
 const TASK_NAME = "ride-location";
@@ -71,6 +73,15 @@ export function createLocation(clock: Clock): LocationAdapter {
     },
   );
 
+  // Android gives no foreground service to a task that it restored in the background, and
+  // expo-task-manager does not tell that task when the app opens. Registering again starts it.
+  async function restartTask(): Promise<void> {
+    const isStarted = await Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+    if (!isStarted || !trackingListener) return;
+    await Location.startLocationUpdatesAsync(TASK_NAME, TRACKING_OPTIONS);
+  }
+  subscribeToForeground(() => void runSafely("Restarting the location task", restartTask));
+
   return {
     watchForeground(listener) {
       const handleLocations = convertLocations(clock, listener);
@@ -82,7 +93,11 @@ export function createLocation(clock: Clock): LocationAdapter {
     async startTracking(listener) {
       trackingListener = convertLocations(clock, listener);
       // The system restores the task itself, and Android refuses a start from the background.
-      if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) return;
+      if (!isInForeground() && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) return;
+      // With location off, Android registers the task without an error and never requests a fix.
+      if (!(await Location.hasServicesEnabledAsync())) throw new Error("Location services are off");
+      // `stopTracking` ran during the checks above.
+      if (!trackingListener) return;
       await Location.startLocationUpdatesAsync(TASK_NAME, TRACKING_OPTIONS);
     },
     async stopTracking() {

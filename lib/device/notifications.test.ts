@@ -11,7 +11,10 @@ jest.mock("expo-notifications", () => ({
   setNotificationCategoryAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
 }));
 
 const mocks = jest.mocked(Notifications);
@@ -21,7 +24,7 @@ async function showAlarm(hasOkAction: boolean) {
   return mocks.scheduleNotificationAsync.mock.lastCall![0];
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => jest.resetAllMocks());
 
 test("sounds the alarm on a lock-screen channel with alarm usage", async () => {
   const { trigger } = await showAlarm(true);
@@ -30,6 +33,7 @@ test("sounds the alarm on a lock-screen channel with alarm usage", async () => {
   expect(trigger).toEqual({ channelId });
   expect(channel).toMatchObject({
     lockscreenVisibility: "public",
+    enableVibrate: true,
     audioAttributes: { usage: "alarm" },
   });
 });
@@ -60,4 +64,31 @@ test.each([
   mocks.addNotificationResponseReceivedListener.mock.lastCall![0]({ actionIdentifier } as never);
 
   expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
+test("delivers an OK action from before the subscription, once", () => {
+  mocks.getLastNotificationResponse.mockReturnValue({ actionIdentifier: "rider-ok" } as never);
+  mocks.clearLastNotificationResponse.mockImplementation(() => {
+    mocks.getLastNotificationResponse.mockReturnValue(null);
+  });
+  const notifications = createNotifications();
+  const listener = jest.fn();
+
+  notifications.subscribeToOkAction(listener);
+  notifications.subscribeToOkAction(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test("dismisses an alarm after showing it when both calls precede the registration", async () => {
+  const notifications = createNotifications();
+
+  await Promise.all([
+    notifications.showAlarm({ title: "Crash", body: "Are you OK?", hasOkAction: true }),
+    notifications.dismissAlarm(),
+  ]);
+
+  expect(mocks.dismissNotificationAsync.mock.invocationCallOrder[0]).toBeGreaterThan(
+    mocks.scheduleNotificationAsync.mock.invocationCallOrder[0]!,
+  );
 });

@@ -15,6 +15,7 @@ function registerChannelsAndActions(): Promise<unknown> {
       importance: Notifications.AndroidImportance.MAX,
       lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
       bypassDnd: true,
+      enableVibrate: true,
       sound: ALARM_SOUND,
       audioAttributes: {
         usage: Notifications.AndroidAudioUsage.ALARM,
@@ -24,6 +25,7 @@ function registerChannelsAndActions(): Promise<unknown> {
     Notifications.setNotificationChannelAsync(NOTICE_CHANNEL_ID, {
       name: "Protection and rescue status",
       importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
     }),
     Notifications.setNotificationCategoryAsync(ALARM_ID, [
       {
@@ -64,7 +66,11 @@ export function createNotifications(): NotificationsAdapter {
         trigger: { channelId: ALARM_ID },
       });
     },
-    dismissAlarm: () => Notifications.dismissNotificationAsync(ALARM_ID),
+    async dismissAlarm() {
+      // Keeps the order of a `showAlarm` that is still waiting for the registration.
+      await registration;
+      await Notifications.dismissNotificationAsync(ALARM_ID);
+    },
     async showNotice(title, body) {
       await registration;
       await Notifications.scheduleNotificationAsync({
@@ -73,9 +79,14 @@ export function createNotifications(): NotificationsAdapter {
       });
     },
     subscribeToOkAction(listener) {
-      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-        if (response.actionIdentifier === OK_ACTION_ID) listener();
-      });
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
+        if (response?.actionIdentifier !== OK_ACTION_ID) return;
+        Notifications.clearLastNotificationResponse();
+        listener();
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      // A tap that starts a killed app is emitted before any listener exists.
+      handleResponse(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },
   };

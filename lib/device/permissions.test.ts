@@ -1,10 +1,14 @@
 import * as Location from "expo-location";
+import * as Notifications from "expo-notifications";
 import { Accelerometer } from "expo-sensors";
 import { PermissionsAndroid, Platform } from "react-native";
 
 import { permissions } from "./permissions";
 
-jest.mock("expo-notifications", () => ({}));
+jest.mock("expo-notifications", () => ({
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-sensors", () => ({ Accelerometer: { isAvailableAsync: jest.fn() } }));
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
@@ -56,6 +60,16 @@ test.each([
   jest.mocked(Accelerometer.isAvailableAsync).mockResolvedValue(isAvailable);
 
   expect(await permissions.request("motion")).toBe(expectedStatus);
+});
+
+test("reports notifications as denied only after they were requested", async () => {
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(DENIED as never);
+  jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValue(DENIED as never);
+  expect(await permissions.getStatus("notifications")).toBe("undetermined");
+
+  await permissions.request("notifications");
+
+  expect(await permissions.getStatus("notifications")).toBe("denied");
 });
 
 if (Platform.OS === "android") {

@@ -1,9 +1,11 @@
 import * as Location from "expo-location";
 import * as Notifications from "expo-notifications";
 import { Accelerometer } from "expo-sensors";
-import { AppState, Linking, PermissionsAndroid, Platform } from "react-native";
+import { Linking, PermissionsAndroid, Platform } from "react-native";
 
 import type { PermissionKind, PermissionsAdapter, PermissionStatus } from "@/lib/adapters";
+
+import { subscribeToForeground } from "./foreground";
 
 interface Permission {
   getStatus(): Promise<PermissionStatus>;
@@ -40,9 +42,18 @@ const motion: Permission = {
   request: () => motion.getStatus(),
 };
 
+let hasRequestedNotifications = false;
+
 const notifications: Permission = {
-  getStatus: async () => convertResponse(await Notifications.getPermissionsAsync()),
-  request: async () => convertResponse(await Notifications.requestPermissionsAsync()),
+  async getStatus() {
+    const status = convertResponse(await Notifications.getPermissionsAsync());
+    // Android 13 and later report "denied" before the first prompt, so onboarding would skip it.
+    return status === "denied" && !hasRequestedNotifications ? "undetermined" : status;
+  },
+  async request() {
+    hasRequestedNotifications = true;
+    return convertResponse(await Notifications.requestPermissionsAsync());
+  },
 };
 
 const sms: Permission = {
@@ -64,11 +75,6 @@ const PERMISSIONS: Record<PermissionKind, Permission> = { location, motion, noti
 export const permissions: PermissionsAdapter = {
   getStatus: (kind) => PERMISSIONS[kind].getStatus(),
   request: (kind) => PERMISSIONS[kind].request(),
-  subscribe(listener) {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") listener();
-    });
-    return () => subscription.remove();
-  },
+  subscribe: subscribeToForeground,
   openSettings: () => Linking.openSettings(),
 };

@@ -1,6 +1,7 @@
 import * as SMS from "expo-sms";
 
 import { rideMonitor } from "@/modules/ride-monitor";
+import { mockAppState } from "@/test/helpers/app-state";
 
 import { sms } from "./sms";
 
@@ -11,7 +12,11 @@ jest.mock("@/modules/ride-monitor", () => ({ rideMonitor: { sendText: jest.fn() 
 const PHONE_NUMBER = "+33639981234";
 const sendText = jest.mocked(rideMonitor!.sendText);
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  mockAppState("active");
+});
 afterEach(() => jest.useRealTimers());
 
 test.each([
@@ -22,6 +27,18 @@ test.each([
   jest.mocked(SMS.sendSMSAsync).mockResolvedValue({ result });
 
   expect(await sms.compose([PHONE_NUMBER], "Text")).toBe(expectedResult);
+});
+
+test("opens the composer only once the app is in the foreground", async () => {
+  const setAppState = mockAppState("background");
+  jest.mocked(SMS.sendSMSAsync).mockResolvedValue({ result: "unknown" });
+
+  const result = sms.compose([PHONE_NUMBER], "Text");
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(SMS.sendSMSAsync).not.toHaveBeenCalled();
+
+  setAppState("active");
+  expect(await result).toBe("sent");
 });
 
 test("counts a composer error as failed", async () => {

@@ -3,6 +3,7 @@ import * as SMS from "expo-sms";
 import type { SmsAdapter, SmsResult } from "@/lib/adapters";
 import { rideMonitor } from "@/modules/ride-monitor";
 
+import { waitForForeground } from "./foreground";
 import { permissions } from "./permissions";
 
 /** Some radios report nothing while they have no service. */
@@ -14,12 +15,15 @@ function reportFailure(error: unknown): SmsResult {
 }
 
 export const sms: SmsAdapter = {
-  // Android's composer always answers "unknown", which counts as sent.
-  compose: (phoneNumbers, body) =>
-    SMS.sendSMSAsync(phoneNumbers, body).then(
+  async compose(phoneNumbers, body) {
+    // Android can block a composer opened from the background, and expo-sms does not notice.
+    await waitForForeground();
+    // Android's composer always answers "unknown", which counts as sent.
+    return SMS.sendSMSAsync(phoneNumbers, body).then(
       ({ result }) => (result === "cancelled" ? "failed" : "sent"),
       reportFailure,
-    ),
+    );
+  },
   canSendSilently: async () => (await permissions.getStatus("sms")) === "granted",
   sendSilently(phoneNumber, body) {
     const timeout = new Promise<false>((resolve) => setTimeout(resolve, RADIO_TIMEOUT_MS, false));

@@ -5,6 +5,9 @@ import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 
 import type { SystemAdapter } from "@/lib/adapters";
+import { runSafely } from "@/lib/run-safely";
+
+let keepAwakeCount = 0;
 
 export const system: SystemAdapter = {
   dial: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),
@@ -15,8 +18,10 @@ export const system: SystemAdapter = {
     await shareAsync(file.uri);
   },
   keepScreenAwake() {
-    void activateKeepAwakeAsync();
-    return () => void deactivateKeepAwake();
+    // With a shared tag, closing an incident would release the ride screen's lock too.
+    const tag = `outrider-${++keepAwakeCount}`;
+    void runSafely("activateKeepAwakeAsync", () => activateKeepAwakeAsync(tag));
+    return () => void runSafely("deactivateKeepAwake", () => deactivateKeepAwake(tag));
   },
   getRegionCode: () => getLocales()[0].regionCode,
 };
