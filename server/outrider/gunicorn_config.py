@@ -2,6 +2,8 @@
 
 import os
 
+from gunicorn.workers.base import Worker
+
 bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_class = "gevent"
@@ -17,11 +19,14 @@ control_socket_disable = True
 accesslog = None
 
 
-def post_worker_init(_worker: object) -> None:
-    """Load the coverage and town data now, which would otherwise delay the first incident."""
+def post_worker_init(worker: Worker) -> None:
+    """Load the place data and the templates, which would otherwise delay the first incident."""
     # Imported here: at the top, the master would import the app before gevent's patching.
     from outrider.places.coverage import is_covered
     from outrider.places.towns import find_nearest_town
 
     is_covered(0, 0)
     find_nearest_town(0, 0)
+    templates = worker.wsgi.jinja_env
+    for name in templates.list_templates():
+        templates.get_template(name)

@@ -16,6 +16,7 @@ from outrider.incidents.movement import MOVEMENT_RADIUS_M, is_trusted
 from outrider.incidents.queries import find_incident_trip
 from outrider.incidents.states import can_dispatch
 from outrider.trips.models import TrackPoint, Trip
+from outrider.trips.track import simplify_trail
 
 PERSONAL_DATA_PERIOD = timedelta(hours=24)
 # The phone reports every 10 s.
@@ -95,11 +96,11 @@ def _get_position_report(incident: Incident) -> PositionReport | None:
 
 
 def _load_trail_polyline(trip: Trip) -> str:
-    """Encode the end of the trail, without the timestamps that would reveal speed."""
+    """Encode the end of the trail, without the timestamps and spacing that would reveal speed."""
     rows = db.session.execute(
         select(TrackPoint.lat, TrackPoint.lon)
         .where(TrackPoint.trip_id == trip.id)
         .order_by(TrackPoint.t.desc())
         .limit(MAX_TRAIL_POINT_COUNT)
     ).all()
-    return encode_polyline([(lat, lon) for lat, lon in reversed(rows)])
+    return encode_polyline(simplify_trail([(lat, lon) for lat, lon in reversed(rows)]))

@@ -123,7 +123,7 @@ def test_personal_data_is_shown_for_a_day_after_dispatch(
 
 
 def test_trail_is_shown_until_the_incident_is_closed(rider, console):
-    trip, line = create_trip(rider), build_northbound_line(5)
+    trip, line = create_trip(rider), build_northbound_line(2)
     create_track(trip, line)
     incident = create_open_incident(rider, trip_id=trip.id)
     assert get_trail_polyline(console, incident) == encode_polyline(line)
@@ -131,6 +131,15 @@ def test_trail_is_shown_until_the_incident_is_closed(rider, console):
     post_action(console, incident, "close")
 
     assert get_trail_polyline(console, incident) == ""
+
+
+def test_trail_does_not_reveal_speed_by_its_spacing(rider, console):
+    trip, line = create_trip(rider), build_northbound_line(30)
+    create_track(trip, line)
+
+    trail_polyline = get_trail_polyline(console, create_open_incident(rider, trip_id=trip.id))
+
+    assert trail_polyline == encode_polyline([line[0], line[-1]])
 
 
 def test_foreign_trip_shows_no_trail(rider, console):
