@@ -13,24 +13,25 @@ const TEXT_STATES = {
 
 /** The emergency texts from the rider's own phone. */
 export function ContactTextList({ incident }: { incident: PhoneIncident }): ReactElement | null {
-  const { contactTexts, needsComposer } = incident;
-  if (contactTexts.length === 0) return null;
-
+  if (incident.contactTexts.length === 0) return null;
   return (
-    <>
-      {needsComposer && contactTexts.some(({ status }) => status === "pending") && (
-        <Notice
-          tone="amberDark"
-          icon="message-alert"
-          title="Press Send in Messages"
-          message="This phone can’t text your contacts by itself."
-        />
-      )}
-      <Card surface="navyRaised" padding="rows">
-        {contactTexts.map(({ contact, status }) => (
-          <StatusRow key={contact.id} title={contact.name} {...TEXT_STATES[status]} />
-        ))}
-      </Card>
-    </>
+    <Card surface="navyRaised" padding="rows">
+      {incident.contactTexts.map(({ contact, status }) => (
+        <StatusRow key={contact.id} title={contact.name} {...TEXT_STATES[status]} />
+      ))}
+    </Card>
+  );
+}
+
+export function ComposerNotice({ incident }: { incident: PhoneIncident }): ReactElement | null {
+  const hasPendingText = incident.contactTexts.some(({ status }) => status === "pending");
+  if (!incident.needsComposer || !hasPendingText) return null;
+  return (
+    <Notice
+      tone="amberDark"
+      icon="message-alert"
+      title="Press Send in Messages"
+      message="This phone can’t text your contacts by itself."
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
 
+import { fillPermissions } from "@/dev/devices/phone-state";
 import { scenarios } from "@/dev/scenarios/catalog";
 import { applyChange, pressButton } from "@/test/screens/interactions";
 import { renderRide } from "@/test/screens/render-ride";
@@ -230,6 +231,14 @@ describe("without a data link", () => {
 
     expect(screen.getByText("Léa Moreau")).toBeVisible();
     expect(screen.getByText("Text sent")).toBeVisible();
+  });
+
+  it("asks for a press on Send when the phone cannot text by itself", async () => {
+    const permissions = { ...fillPermissions("granted"), sms: "unavailable" } as const;
+
+    await renderOpenIncident({ isOnline: false, settings: { permissions, smsResult: "failed" } });
+
+    expect(screen.getByText("Press Send in Messages")).toBeVisible();
   });
 
   it("offers texted contacts a cancellation text", async () => {

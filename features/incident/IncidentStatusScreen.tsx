@@ -12,7 +12,7 @@ import { colors, spacing, tones } from "@/lib/theme";
 import type { PhoneIncident } from "@/lib/trip/types";
 
 import { CallList } from "./CallList";
-import { ContactTextList } from "./ContactTextList";
+import { ComposerNotice, ContactTextList } from "./ContactTextList";
 import { getIncidentNotice, getIncidentPhase } from "./incident-notice";
 import { IncidentActions } from "./IncidentActions";
 import { IncidentPositionCard } from "./IncidentPositionCard";
@@ -57,6 +57,7 @@ function Progress({ incident }: { incident: PhoneIncident }): ReactElement {
     incident.calls.every((call) => call.outcome === "no_answer");
   return (
     <>
+      <ComposerNotice incident={incident} />
       <CallList calls={incident.calls} expectsMoreCalls={expectsMoreCalls} />
       <IncidentPositionCard incident={incident} />
       <ContactTextList incident={incident} />
