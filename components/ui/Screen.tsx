@@ -6,6 +6,7 @@ import { colors, spacing } from "@/lib/theme";
 import { BackButton } from "./BackButton";
 import { Heading, type HeadingProps } from "./Heading";
 import { useScreenPadding } from "./use-screen-padding";
+import { useScrollToInput } from "./use-scroll-to-input";
 
 interface ScreenProps extends PropsWithChildren, Partial<Omit<HeadingProps, "variant">> {
   hasBackButton?: boolean;
@@ -30,6 +31,7 @@ export function Screen({
   ...heading
 }: ScreenProps): ReactElement {
   const padding = useScreenPadding();
+  const scrollViewRefs = useScrollToInput();
   const bottomPadding = isTab ? spacing.lg : padding.bottom;
   const content = (
     <>
@@ -47,6 +49,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
+          {...scrollViewRefs}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

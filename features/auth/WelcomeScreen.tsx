@@ -38,7 +38,7 @@ export function WelcomeScreen(): ReactElement {
   const scrollToForm = (): void => scrollRef.current?.scrollToEnd();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: padding.top }]}>
       <FocusedStatusBar style="light" />
       <ScrollView
         ref={scrollRef}
@@ -57,7 +57,7 @@ export function WelcomeScreen(): ReactElement {
             <Notice
               tone="blue"
               icon="clock-outline"
-              message="Your session has ended. Sign in again to pick up where you left off."
+              message="Your session has ended. Sign in again to carry on."
             />
           )}
           <FormField
@@ -79,9 +79,11 @@ export function WelcomeScreen(): ReactElement {
             isLoading={request.isPending}
             onPress={submit}
           />
-          <Text variant="caption" color="textMuted">
-            We email you a 6-digit code. No password needed.
-          </Text>
+          {!isExpired && !request.isError && (
+            <Text variant="caption" color="textMuted">
+              We email you a 6-digit code. No password needed.
+            </Text>
+          )}
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -40,6 +40,23 @@ export function RideForm({ initialValues, children, ...screenProps }: RideFormPr
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("description")}
       />
+      <Controller
+        control={form.control}
+        name="is_public"
+        render={({ field }) => (
+          <Section title="Who can see it">
+            <SegmentedControl
+              label="Who can see it"
+              options={VISIBILITY_OPTIONS}
+              value={field.value ? "public" : "private"}
+              onChange={(visibility) => field.onChange(visibility === "public")}
+            />
+            <FieldMessage
+              hint={field.value ? "Every rider, with your name." : "Only you, under “Mine”."}
+            />
+          </Section>
+        )}
+      />
       <FormField
         control={form.control}
         name="description"
@@ -58,23 +75,6 @@ export function RideForm({ initialValues, children, ...screenProps }: RideFormPr
               options={ROUTE_MODE_OPTIONS}
               value={field.value}
               onChange={field.onChange}
-            />
-          </Section>
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="is_public"
-        render={({ field }) => (
-          <Section title="Who can see it">
-            <SegmentedControl
-              label="Who can see it"
-              options={VISIBILITY_OPTIONS}
-              value={field.value ? "public" : "private"}
-              onChange={(visibility) => field.onChange(visibility === "public")}
-            />
-            <FieldMessage
-              hint={field.value ? "Every rider, with your name." : "Only you, under “Mine”."}
             />
           </Section>
         )}

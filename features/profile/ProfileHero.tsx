@@ -13,7 +13,10 @@ import { sizes, spacing } from "@/lib/theme";
 
 import { hasMedicalData } from "./schemas";
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 export function ProfileHero({ rider }: { rider: Rider }): ReactElement {
+  const isNameLong = (rider.display_name ?? "").length > MAX_LARGE_NAME_LENGTH;
   return (
     <HeroPanel>
       <View style={styles.row}>
@@ -21,7 +24,7 @@ export function ProfileHero({ rider }: { rider: Rider }): ReactElement {
           <Text variant="kicker" color="textMutedOnDark">
             Emergency profile
           </Text>
-          <Text role="heading" variant="sheetTitle" color="textOnDark">
+          <Text role="heading" variant={isNameLong ? "cardTitle" : "sheetTitle"} color="textOnDark">
             {rider.display_name}
           </Text>
           <Text color="textMutedOnDark">{formatPhoneNumber(rider.phone_e164 ?? "")}</Text>
