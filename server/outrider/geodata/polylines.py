@@ -24,7 +24,7 @@ def encode_line(line: Floats) -> str:
     chunks = (remainders & CHUNK_MASK) | np.where(remainders > CHUNK_MASK, CONTINUATION_BIT, 0)
     is_used = remainders > 0
     is_used[:, 0] = True
-    return (chunks[is_used] + ASCII_OFFSET).astype(np.uint8).tobytes().decode()
+    return bytes((chunks[is_used] + ASCII_OFFSET).astype(np.uint8)).decode()
 
 
 def decode_line(encoded: str) -> Floats:

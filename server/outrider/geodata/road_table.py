@@ -5,7 +5,8 @@ from pathlib import Path
 import numpy as np
 
 from outrider.geodata.curvature import SAMPLE_SPACING_M, integrate_samples, is_bend
-from outrider.geodata.lines import Floats, Integers
+from outrider.geodata.lines import Booleans, Floats, Integers
+from outrider.geodata.road_classes import RoadFlag
 from outrider.geodata.strokes import Strokes
 
 # Rows are in stroke order. Index 0 of a pair is the end with the lower chainage.
@@ -57,26 +58,33 @@ def load_array(path: Path) -> np.ndarray:
 class RoadTable:
     def __init__(self, directory: Path) -> None:
         self.segments = load_array(directory / "segments.npy")
-        self._edge_keys = load_array(directory / "edge-keys.npy")
-        self._edges = load_array(directory / "edges.npy")
+        self._edge_keys: Integers = load_array(directory / "edge-keys.npy")
+        self._edges: Integers = load_array(directory / "edges.npy")
         self._curvatures = load_array(directory / "curvatures.npy")
 
     def find_edges(self, node_ids: Integers) -> Integers:
         """Return the edge between each two consecutive nodes; NO_EDGE on a ferry."""
         keys = _get_keys(node_ids[:-1], node_ids[1:])
         indices = np.searchsorted(self._edge_keys, keys).clip(max=len(self._edges) - 1)
-        return np.where(self._edge_keys[indices] == keys, self._edges[indices], NO_EDGE)
+        edges: Integers = np.where(self._edge_keys[indices] == keys, self._edges[indices], NO_EDGE)
+        return edges
 
     def find_outgoing_edges(self, node_id: int) -> Integers:
         """Return the edges that leave a node, except those against a one-way street."""
         first_keys = [node_id << SECOND_NODE_BITS, (node_id + 1) << SECOND_NODE_BITS]
         start, end = np.searchsorted(self._edge_keys, first_keys)
-        edges: Integers = self._edges[start:end]
-        return edges[self.segments["oneway"][edges // 2] != -get_directions(edges)]
+        edges = self._edges[start:end]
+        is_allowed: Booleans = self.segments["oneway"][edges // 2] != -get_directions(edges)
+        return edges[is_allowed]
 
     def get_values(self, field: str, edges: Integers, ferry_value: float = 0) -> np.ndarray:
         """Return a scalar field of SEGMENT_DTYPE for each edge."""
-        return np.where(edges == NO_EDGE, ferry_value, self.segments[field][edges // 2])
+        values: np.ndarray = self.segments[field][edges // 2]
+        values[edges == NO_EDGE] = ferry_value
+        return values
+
+    def has_flag(self, edges: Integers, flag: RoadFlag) -> Booleans:
+        return np.not_equal(self.get_values("flags", edges) & flag, 0)
 
     def get_start_values(self, field: str, edges: Integers) -> np.ndarray:
         """Return a paired field of SEGMENT_DTYPE at the start of each edge."""
@@ -98,4 +106,5 @@ def get_directions(edges: Integers) -> Integers:
 
 
 def _get_keys(first_node_ids: Integers, second_node_ids: Integers) -> Integers:
-    return (first_node_ids << SECOND_NODE_BITS) | (second_node_ids & (2**SECOND_NODE_BITS - 1))
+    low_bits = second_node_ids & ((1 << SECOND_NODE_BITS) - 1)
+    return (first_node_ids << SECOND_NODE_BITS) | low_bits

@@ -78,8 +78,9 @@ def _get_bend_cost_factors(strokes: Strokes, curvatures: Floats) -> Floats:
         is_bend(curvatures), windows_m.clip(extents_m[:, :1], extents_m[:, 1:])
     )
     shares = bend_lengths_m / (windows_m[:, 1] - windows_m[:, 0])
-    return np.where(
+    factors: Floats = np.where(
         strokes.ways["flags"] & MINOR_ROAD_FLAGS,
         MINOR_ROAD_COST_FACTOR / (1 + BEND_REWARD * MINOR_ROAD_SHARE_FACTOR * shares),
         1 / (1 + BEND_REWARD * shares),
     )
+    return factors

@@ -34,6 +34,10 @@ class Candidate:
     duration_s: int
     bend_score: float
 
+    @property
+    def distance_m(self) -> float:
+        return float(self.lengths_m.sum())
+
 
 def get_bend_score(roads: RoadTable, edges: Integers, lengths_m: Floats) -> float:
     """Return the percentage of the length that has a radius below 150 m."""
@@ -44,7 +48,7 @@ def get_bend_score(roads: RoadTable, edges: Integers, lengths_m: Floats) -> floa
 def get_shared_ratio(candidate: Candidate, other: Candidate) -> float:
     """Return the length that both ride, as a share of the shorter one."""
     shared_m = candidate.lengths_m[np.isin(candidate.edges, other.edges, kind="sort")].sum()
-    return float(shared_m / max(min(candidate.lengths_m.sum(), other.lengths_m.sum()), 1))
+    return float(shared_m / max(min(candidate.distance_m, other.distance_m), 1))
 
 
 class LegCache:

@@ -11,18 +11,28 @@ from outrider.routing.candidates import Candidate
 MAX_DETOUR_LENGTH_M = 1000
 # Below this, the route only crosses a junction or passes a traffic island.
 MIN_DETOUR_LENGTH_M = 30
+# How far the share of residential streets may exceed that of the fastest route.
+MAX_EXTRA_RESIDENTIAL_SHARE = 0.05
 
 
 def find_defects(roads: RoadTable, candidate: Candidate, fastest: Candidate) -> Booleans:
-    """Mark the segments that repeat a road or make a side-street detour.
+    """Mark the segments that repeat a road, make a side-street detour, or add too many streets.
 
-    The fastest route can do both, to turn round or to obey a restriction, so its own are excused.
+    The fastest route can repeat and detour, to turn round or obey a restriction: those are excused.
     """
     is_defect = find_repeats(roads, candidate) | find_detours(roads, candidate)
     if is_defect.any():
         is_fastest_defect = find_repeats(roads, fastest) | find_detours(roads, fastest)
         is_defect &= ~np.isin(candidate.edges, fastest.edges[is_fastest_defect])
+    extra_share = get_residential_share(roads, candidate) - get_residential_share(roads, fastest)
+    if extra_share > MAX_EXTRA_RESIDENTIAL_SHARE:
+        is_defect |= roads.has_flag(candidate.edges, RoadFlag.RESIDENTIAL)
     return is_defect
+
+
+def get_residential_share(roads: RoadTable, candidate: Candidate) -> float:
+    is_residential = roads.has_flag(candidate.edges, RoadFlag.RESIDENTIAL)
+    return float(candidate.lengths_m @ is_residential) / max(candidate.distance_m, 1)
 
 
 def find_repeats(roads: RoadTable, candidate: Candidate) -> Booleans:
@@ -41,7 +51,7 @@ def find_detours(roads: RoadTable, candidate: Candidate) -> Booleans:
     edges = candidate.edges
     stroke_ids = roads.get_values("stroke_id", edges, ferry_value=-1)
     ranks = roads.get_values("rank", edges)
-    is_roundabout = (roads.get_values("flags", edges) & RoadFlag.ROUNDABOUT) > 0
+    is_roundabout = roads.has_flag(edges, RoadFlag.ROUNDABOUT)
     offsets_m = np.cumulative_sum(candidate.lengths_m, include_initial=True)
 
     is_detour = np.zeros(len(edges), dtype=bool)

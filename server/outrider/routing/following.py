@@ -79,6 +79,6 @@ def _choose_join_index(
     window_m: float,
 ) -> int:
     count = max(int(offsets_m.searchsorted(window_m, side="right")), 1)
-    indices = np.arange(0, count, 1 + count // MAX_REJOIN_POINT_COUNT)
+    indices = list(range(0, count, 1 + count // MAX_REJOIN_POINT_COUNT))
     table = region.engine.get_table(Dataset.DURATION, [start], [waypoints[i] for i in indices])
-    return int(indices[np.argmin(table.durations_s[0] - SKIP_CREDIT_S_PER_M * offsets_m[indices])])
+    return indices[np.argmin(table.durations_s[0] - SKIP_CREDIT_S_PER_M * offsets_m[indices])]

@@ -21,7 +21,7 @@ def find_bend_candidates(
     direct = legs.find_direct_candidates(Dataset.BEND, start, end)
     candidates = [item for item in direct if not find_defects(region.roads, item, fastest).any()]
 
-    via_points = select_via_points(region, start, end, fastest.lengths_m.sum(), max_duration_s)
+    via_points = select_via_points(region, start, end, fastest.distance_m, max_duration_s)
     if len(via_points) == 0:
         return candidates
     # Beside a motorway, bends all the way take too long, and the fastest legs make up the time.
@@ -48,7 +48,8 @@ def _route_plans(
             candidate = legs.create_candidate([graph.get_leg(arc) for arc in plan.arcs])
             is_defect = find_defects(region.roads, candidate, fastest)
             if is_defect.any():
-                is_allowed[plan.arcs[candidate.leg_indices[is_defect][-1]]] = False
+                defects_m = np.bincount(candidate.leg_indices, candidate.lengths_m * is_defect)
+                is_allowed[plan.arcs[defects_m.argmax()]] = False
             else:
                 candidates[plan.arcs] = candidate
         if not plans or plans[0].arcs in candidates:

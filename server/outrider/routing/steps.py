@@ -9,8 +9,8 @@ from outrider.geodata.engine_types import Directions, Manoeuvre
 from outrider.geodata.lines import Floats, Integers
 from outrider.routing.schemas import Step
 
-# The engine's distances differ slightly from ours, so a manoeuvre is looked for around them.
-SEARCH_REACH_M = 50
+# Step distances are rounded, so a manoeuvre is looked for at these index offsets, nearest first.
+NEARBY_INDEX_OFFSETS = np.array(sorted(range(-10, 11), key=abs))
 
 GENTLE_MODIFIERS = ("straight", "slight left", "slight right")
 ROUNDABOUT_TYPES = ("roundabout", "rotary")
@@ -20,16 +20,15 @@ ROUNDABOUT_EXIT_TYPES = ("exit roundabout", "exit rotary")
 def locate_manoeuvres(directions: Directions) -> list[int]:
     """Return the index in `directions.line` of each manoeuvre."""
     offsets_m = np.cumulative_sum(directions.path.lengths_m, include_initial=True)
-    indices = [0]
-    for previous, manoeuvre in zip(directions.manoeuvres, directions.manoeuvres[1:], strict=False):
-        expected_m = offsets_m[indices[-1]] + previous.distance_m
-        reach_m = SEARCH_REACH_M + 0.01 * previous.distance_m
-        start, end = offsets_m.searchsorted((expected_m - reach_m, expected_m + reach_m))
-        start = min(max(start, indices[-1]), len(offsets_m) - 1)
-        errors = np.abs(directions.line[start : end + 1] - manoeuvre.position).sum(axis=1)
-        indices.append(int(start + errors.argmin()))
-    indices[-1] = len(offsets_m) - 1
-    return indices
+    distances_m = [manoeuvre.distance_m for manoeuvre in directions.manoeuvres[:-1]]
+    expected_m = np.cumulative_sum(distances_m, include_initial=True)
+    nearby = (offsets_m.searchsorted(expected_m)[:, None] + NEARBY_INDEX_OFFSETS).clip(
+        0, len(offsets_m) - 1
+    )
+    positions = np.array([manoeuvre.position for manoeuvre in directions.manoeuvres])
+    errors = np.abs(directions.line[nearby] - positions[:, None]).sum(axis=2)
+    indices = np.maximum.accumulate(nearby[np.arange(len(nearby)), errors.argmin(axis=1)])
+    return [0, *indices[1:-1].tolist(), len(offsets_m) - 1]
 
 
 def build_steps(

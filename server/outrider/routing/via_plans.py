@@ -89,5 +89,5 @@ def _trace_plan(
     while vertex != 0:
         arcs.insert(0, int(last_arcs[vertex, bucket]))
         vertex, bucket = graph.sources[arcs[0]], previous_buckets[vertex, bucket]
-    bend_share = graph.bend_lengths_m[arcs].sum() / max(graph.distances_m[arcs].sum(), 1)
+    bend_share = graph.bend_lengths_m[arcs].sum() / graph.distances_m[arcs].sum().clip(min=1)
     return Plan(tuple(arcs), float(graph.durations_s[arcs].sum()), float(100 * bend_share))

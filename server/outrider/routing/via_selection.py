@@ -10,7 +10,7 @@ from outrider.geometry import METRES_PER_DEGREE
 # The straight lines through a via point add up to at most this many times the fastest route.
 MAX_DISTANCE_RATIO = 1.2
 # One via point is kept per grid cell, and the fastest route is this many cells long.
-CELLS_PER_ROUTE = 20
+CELLS_PER_ROUTE = 30
 POOL_SIZE = 70
 VIA_POINT_COUNT = 30
 

@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from outrider.auth.guards import get_rider_key, rider_auth
 from outrider.config import get_settings
+from outrider.database import db
 from outrider.rate_limits import limiter
 from outrider.routing import service
 from outrider.routing.schemas import LookaheadPath, LookaheadQuery, RouteOptions, RoutesQuery
@@ -24,6 +25,8 @@ def list_routes(query: RoutesQuery) -> RouteOptions:
 
     A 422 has the code no_road_data, no_route, same_endpoints or too_far, or names a field.
     """
+    # Authentication took a pooled connection, which incidents need more than a queued search.
+    db.session.close()
     return service.plan_routes(query.origin, query.destination, query.mode, query.heading)
 
 

@@ -13,7 +13,7 @@ from outrider.schemas import RouteMode
 from tests.road_helpers import build_test_region, passes_through, plan_route
 
 # The sites lie on these lines of constant north.
-PARALLEL, DEAD_END, SIDE_STREET, MOTORWAY = 0, 20_000, 40_000, 60_000
+DEAD_END, SIDE_STREET, MOTORWAY, SUBURB = 20_000, 40_000, 60_000, 80_000
 WINDING_SHARES_BY_SECTION = [0.2, 1, 0.2, 0.2, 1, 0.2]
 SECTION_M = 6000
 
@@ -43,6 +43,15 @@ def add_winding_side_street(extract):
     extract.add_way(draw_winding_line((3000, north), (3600, north)), "tertiary")
 
 
+def add_winding_road_behind_a_suburb(extract):
+    north = SUBURB
+    extract.add_way([(east, north) for east in (0, 2000, 8000, 10_000)], "secondary")
+    extract.add_way([(2000, north), (2500, north + 500)], "residential")
+    extract.add_way(
+        [*draw_winding_line((2500, north + 500), (7900, north + 100)), (8000, north)], "primary"
+    )
+
+
 def add_motorway_beside_winding_road(extract):
     north = MOTORWAY
     easts = range(0, SECTION_M * len(WINDING_SHARES_BY_SECTION) + 1, SECTION_M)
@@ -60,6 +69,7 @@ def region(tmp_path_factory):
     add_parallel_roads(extract)
     add_winding_dead_end(extract)
     add_winding_side_street(extract)
+    add_winding_road_behind_a_suburb(extract)
     add_motorway_beside_winding_road(extract)
     return build_test_region(extract, tmp_path_factory)
 
@@ -96,6 +106,12 @@ def test_fun_does_not_ride_up_a_dead_end_and_back(region):
 
 def test_fun_does_not_leave_a_road_for_a_short_side_street(region):
     route = plan_route(region, (100, SIDE_STREET), (6900, SIDE_STREET), RouteMode.FUN)
+
+    assert route.bend_score == 0
+
+
+def test_fun_adds_at_most_five_points_of_residential_street(region):
+    route = plan_route(region, (100, SUBURB), (9900, SUBURB), RouteMode.FUN)
 
     assert route.bend_score == 0
 

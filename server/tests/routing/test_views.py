@@ -1,5 +1,8 @@
 import pytest
 
+from outrider.database import db
+from outrider.routing import service
+
 EZE, ROQUEBRUNE, PARIS, NICE = "43.7279,7.3616", "43.7652,7.4602", "48.8566,2.3522", "43.70,7.20"
 
 
@@ -71,6 +74,20 @@ def test_limits_the_rate_of_route_requests(rider_client, region_directory, setti
     monkeypatch.setattr(settings, "rate_limit_routes", "1 per hour")
 
     assert [get_routes(rider_client).status_code for _ in range(2)] == [200, 429]
+
+
+def test_holds_no_database_connection_during_a_search(rider_client, region_directory, monkeypatch):
+    transaction_states = []
+
+    def record_transaction_state(function):
+        transaction_states.append(db.session().in_transaction())
+        return function()
+
+    monkeypatch.setattr(service, "run_in_thread", record_transaction_state)
+
+    get_routes(rider_client)
+
+    assert transaction_states == [False]
 
 
 def test_returns_the_lookahead_path_with_its_bends(rider_client, region_directory):
