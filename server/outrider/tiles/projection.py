@@ -1,5 +1,6 @@
 """Web Mercator. Map units are equatorial metres, east and south from the north-west corner."""
 
+import math
 from collections.abc import Sequence
 from typing import NamedTuple
 
@@ -53,6 +54,12 @@ def project_points(lon_lat: ArrayLike) -> Points:
     lon, lat = np.asarray(lon_lat, dtype=np.float64).reshape(-1, 2).T
     northing = np.arcsinh(np.tan(np.radians(np.clip(lat, -MAX_LATITUDE, MAX_LATITUDE))))
     return np.column_stack([lon / 360 + 0.5, 0.5 - northing / (2 * np.pi)]) * WORLD_SIZE
+
+
+def unproject_point(x: float, y: float) -> tuple[float, float]:
+    """Return (lat, lon)."""
+    northing = (0.5 - y / WORLD_SIZE) * 2 * math.pi
+    return math.degrees(math.atan(math.sinh(northing))), (x / WORLD_SIZE - 0.5) * 360
 
 
 def project_geometries(geometries: Sequence[BaseGeometry] | Geometries) -> Geometries:

@@ -8,13 +8,14 @@ import numpy as np
 import shapely
 from PIL import Image
 
+from outrider.places.coverage import is_covered
 from outrider.places.shapes import Geometries
 from outrider.tiles.canvas import CLIP_MARGIN_PT, Canvas
 from outrider.tiles.features import read_features, repair_polygons
 from outrider.tiles.label_drawing import draw_labels
 from outrider.tiles.labels import read_labels
 from outrider.tiles.layers import ROAD_CLASSES, THROUGH_ROAD_CLASSES
-from outrider.tiles.projection import TILE_SIZE_PX, Tile
+from outrider.tiles.projection import TILE_SIZE_PX, Tile, unproject_point
 from outrider.tiles.style import MapStyle, get_width
 from outrider.tiles.world import load_projected_world
 
@@ -23,6 +24,7 @@ LAND_COVER_LAYERS = ("built_up", "scrub", "forest", "park", "beach")
 EDGE_FADE_WIDTH = 1_400
 # Land without data gets a grid, against which a rider's movement still shows.
 GRID_MIN_ZOOM = 14
+UNCOVERED_GRID_MIN_ZOOM = 10
 GRID_SPACING_PT = 32
 BUILDING_OUTLINE_MIN_ZOOM = 16
 CASING_MIN_ZOOM = 11
@@ -72,9 +74,19 @@ def _draw_shapes(tile: Tile, features: Layers) -> Canvas:
     _draw_sea(canvas, layers)
     _draw_structures(canvas, layers)
     _draw_roads(canvas, layers)
-    if tile.zoom >= GRID_MIN_ZOOM and features.keys() <= {"border_zone", "coast_zone", "sea"}:
+    if features.keys() <= {"border_zone", "coast_zone", "sea"} and _needs_grid(tile):
         canvas.draw_grid("grid", GRID_SPACING_PT, over_color="land")
     return canvas
+
+
+def _needs_grid(tile: Tile) -> bool:
+    """Outside the covered area there are no town labels either, so the grid starts sooner."""
+    if tile.zoom >= GRID_MIN_ZOOM:
+        return True
+    left, top, right, bottom = tile.get_bounds()
+    corners = product((left, right), (top, bottom))
+    is_uncovered = not any(is_covered(*unproject_point(x, y)) for x, y in corners)
+    return tile.zoom >= UNCOVERED_GRID_MIN_ZOOM and is_uncovered
 
 
 def _draw_ground(canvas: Canvas, layers: Layers) -> None:

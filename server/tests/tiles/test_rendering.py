@@ -1,9 +1,12 @@
 import pytest
+from PIL import ImageColor
 
 from outrider.tiles.build import build_features
 from outrider.tiles.database import FEATURE_DATABASE
+from outrider.tiles.renderer import render_tile
+from outrider.tiles.style import MapStyle, get_color
 from tests.map_extracts import ExtractBuilder, build_square
-from tests.tiles.pixels import read_color_name
+from tests.tiles.pixels import find_tile, read_color_name
 
 ABSENT_WAY_ID = 999
 
@@ -73,6 +76,17 @@ def test_sea_follows_the_coastline(riviera, position, is_sea, zoom):
 )
 def test_world_is_drawn_without_a_region(position, expected_color, zoom):
     assert read_color_name(None, position, zoom) == expected_color
+
+
+@pytest.mark.parametrize(
+    ("position", "zoom"),
+    [pytest.param((47.3, 2.1), 16, id="covered"), pytest.param((52.2, -1.2), 11, id="uncovered")],
+)
+def test_land_without_data_has_a_grid(position, zoom):
+    image = render_tile(find_tile(position, zoom), MapStyle.LIGHT, None)
+
+    grid_color = ImageColor.getrgb(get_color(MapStyle.LIGHT, "grid"))
+    assert grid_color in [color for _, color in image.getcolors()]
 
 
 def test_extract_without_features_builds(tmp_path):
