@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: spacing.xs,
+    gap: 6,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,

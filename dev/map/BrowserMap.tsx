@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { getBounds, getFitZoom, MAX_TILE_ZOOM, type Size } from "@/lib/map/projection";
 import type { MapCamera, MapPadding, MapProps } from "@/lib/map/types";
 
-import { BrowserLines, BrowserMarker, toLatLng } from "./overlays";
+import { BrowserLines, BrowserMarker, BrowserTiles, toLatLng } from "./overlays";
 
 const FOLLOW_ANIMATION_S = 1;
 
@@ -54,6 +54,8 @@ function LeafletMap(props: MapProps & { size: Size }): ReactElement {
       zoomControl: false,
       keyboard: false,
       zoomSnap: 0,
+      minZoom: 0,
+      maxZoom: MAX_TILE_ZOOM,
       zoomAnimation: false,
       center: [0, 0],
       zoom: 0,
@@ -79,12 +81,6 @@ function LeafletMap(props: MapProps & { size: Size }): ReactElement {
     if (map) applyCamera(map);
   }, [map, camera, size.width, size.height]);
 
-  useEffect(() => {
-    if (!map) return;
-    const tileLayer = L.tileLayer(tileUrlTemplate, { maxZoom: MAX_TILE_ZOOM }).addTo(map);
-    return () => void tileLayer.remove();
-  }, [map, tileUrlTemplate]);
-
   return (
     <div
       ref={containerRef}
@@ -97,6 +93,7 @@ function LeafletMap(props: MapProps & { size: Size }): ReactElement {
         transition: `transform ${FOLLOW_ANIMATION_S}s linear`,
       }}
     >
+      {map && <BrowserTiles map={map} urlTemplate={tileUrlTemplate} />}
       {map && <BrowserLines map={map} lines={lines} />}
       {map &&
         markers.map((marker) => (

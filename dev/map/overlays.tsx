@@ -9,6 +9,29 @@ export function toLatLng({ lat, lon }: LatLon): L.LatLngTuple {
   return [lat, lon];
 }
 
+/** At a fractional zoom it shrinks the next level's tiles, where Leaflet would enlarge labels. */
+export function BrowserTiles({ map, urlTemplate }: { map: L.Map; urlTemplate: string }): null {
+  const [tileZoom, setTileZoom] = useState(() => Math.ceil(map.getZoom()));
+
+  useEffect(() => {
+    const updateTileZoom = (): void => setTileZoom(Math.ceil(map.getZoom()));
+    map.on("zoomend", updateTileZoom);
+    return () => void map.off("zoomend", updateTileZoom);
+  }, [map]);
+
+  useEffect(() => {
+    // The zoom limits stop the old layer from loading a wide area before its replacement.
+    const layer = L.tileLayer(urlTemplate, {
+      minNativeZoom: tileZoom,
+      maxNativeZoom: tileZoom,
+      minZoom: tileZoom - 1,
+      maxZoom: tileZoom,
+    }).addTo(map);
+    return () => void layer.remove();
+  }, [map, urlTemplate, tileZoom]);
+  return null;
+}
+
 export function BrowserLines({ map, lines }: { map: L.Map; lines: MapLine[] }): null {
   useEffect(() => {
     const polylines = lines.map(({ points, color, width, onPress }) =>

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Notice } from "@/components/ui/Notice";
 import { PROBLEM_TEXTS } from "@/features/protection/protection-texts";
 import { ShareMessageList } from "@/features/sharing/ShareMessageList";
 import { useTripState } from "@/lib/services-context";
-import { colors, radii, shadows, spacing } from "@/lib/theme";
+import { colors, shadows, spacing } from "@/lib/theme";
 import type { ActiveTrip } from "@/lib/trip/types";
 
 import { BendBanner } from "./BendBanner";
@@ -37,22 +36,13 @@ function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElem
   }
   if (activeTrip.distanceM > SETTING_OFF_DISTANCE_M) return null;
   if (activeTrip.shareUrl && failedMessages.length > 0) {
-    return <ShareMessageList messages={failedMessages} style={[styles.notice, styles.white]} />;
+    return <ShareMessageList messages={failedMessages} style={styles.messages} />;
   }
   if (activeTrip.plan) return null;
-  return (
-    <Notice
-      tone="navySolid"
-      icon="motorbike"
-      title="Free ride"
-      message="No destination. You can lock your phone and go."
-      style={styles.notice}
-    />
-  );
+  return <MessageBanner icon="motorbike" title="Free ride" detail="Lock your phone and go" />;
 }
 
 const styles = StyleSheet.create({
   banners: { gap: spacing.sm, paddingHorizontal: spacing.sm, pointerEvents: "box-none" },
-  notice: { borderRadius: radii.card, boxShadow: shadows.ridingBanner },
-  white: { backgroundColor: colors.card },
+  messages: { backgroundColor: colors.card, boxShadow: shadows.ridingBanner },
 });

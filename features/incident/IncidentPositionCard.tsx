@@ -14,6 +14,9 @@ import type { PhoneIncident } from "@/lib/trip/types";
 /** The position, in a form that the rider or a bystander can read out to 112. */
 export function IncidentPositionCard({ incident }: { incident: PhoneIncident }): ReactElement {
   const { position, placeLabel, isDelivered } = incident;
+  const coordinates = formatCoordinates(position);
+  // Far from any known town, the server's label is the coordinates themselves.
+  const title = placeLabel?.includes(coordinates) ? null : placeLabel;
   return (
     <Card surface="navyRaised" padding="none">
       {/* Without a data link there are no tiles. */}
@@ -35,10 +38,10 @@ export function IncidentPositionCard({ incident }: { incident: PhoneIncident }):
       <View style={styles.footer}>
         <View accessible style={styles.labels}>
           <Text variant="bodyStrong" color="textOnDark">
-            {placeLabel ?? "Your position"}
+            {title ?? "Your position"}
           </Text>
           <Text selectable color="textMutedOnDark">
-            {formatCoordinates(position)}
+            {coordinates}
           </Text>
         </View>
         {isDelivered && <Badge label="Sent" icon="check" tone="greenDark" style={styles.badge} />}
@@ -48,7 +51,7 @@ export function IncidentPositionCard({ incident }: { incident: PhoneIncident }):
 }
 
 const styles = StyleSheet.create({
-  map: { height: 120 },
+  map: { height: 96 },
   footer: {
     flexDirection: "row",
     gap: spacing.md,
