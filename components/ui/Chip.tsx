@@ -31,7 +31,12 @@ export function Chip({
     <Touchable
       aria-label={label}
       haptic="selection"
-      style={[styles.chip, hasMenu && styles.menuChip, { backgroundColor: background }, style]}
+      style={[
+        styles.chip,
+        hasMenu && !icon && styles.menuChip,
+        { backgroundColor: background },
+        style,
+      ]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
