@@ -3,8 +3,10 @@
 import logging
 from itertools import islice
 
+import psycopg.errors
 import pydantic
 import sqlalchemy.exc
+import sqlalchemy.orm.exc
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
 from werkzeug.exceptions import HTTPException
@@ -23,6 +25,11 @@ HTTP_ERRORS = {
     429: ("rate_limited", "Too many attempts. Wait a few minutes and try again."),
 }
 DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.TimeoutError)
+MISSING_ROW_ERRORS = (
+    sqlalchemy.exc.NoResultFound,
+    sqlalchemy.orm.exc.ObjectDeletedError,
+    sqlalchemy.orm.exc.StaleDataError,
+)
 
 
 def init_error_handlers(app: APIFlask) -> None:
@@ -36,11 +43,21 @@ def convert_exception(error: Exception) -> ApiError:
         return error
     if isinstance(error, HTTPException):
         return convert_status(error.code or 500)
+    if is_concurrent_deletion(error):
+        logger.warning("A row was deleted during the request", exc_info=error)
+        return convert_status(404)
     if isinstance(error, DATABASE_OUTAGE_ERRORS):
         logger.error("Database unavailable", exc_info=error)
         return ApiError(503, "service_unavailable", "Outrider is unavailable. Try again.")
     logger.error("Unhandled exception", exc_info=error)
     return convert_status(500)
+
+
+def is_concurrent_deletion(error: Exception) -> bool:
+    """Return whether a row that the request had read was gone when it used the row again."""
+    if isinstance(error, sqlalchemy.exc.IntegrityError):
+        return isinstance(error.orig, psycopg.errors.ForeignKeyViolation)
+    return isinstance(error, MISSING_ROW_ERRORS)
 
 
 def convert_validation_error(error: pydantic.ValidationError) -> ApiError:

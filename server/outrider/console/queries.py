@@ -47,7 +47,7 @@ def list_history(page_query: PageQuery, status: IncidentStatus | None) -> Page[I
 
 
 def get_opened_incident(incident_id: UUID) -> Incident:
-    return require_opened(db.session.get(Incident, incident_id))
+    return require_opened(db.session.scalar(_select_opened().where(Incident.id == incident_id)))
 
 
 def _select_opened() -> Select[Incident]:

@@ -38,8 +38,11 @@ def get_message(message_id: UUID) -> SupportMessage:
 
 def answer_message(message_id: UUID, answer: str, operator_email: str) -> SupportMessage:
     """Email `answer` to the rider. When SMTP fails, raises ApiError 503 and stores nothing."""
-    message = get_message(message_id)
-    db.session.refresh(message, with_for_update={"of": SupportMessage})
+    message = db.session.get(
+        SupportMessage, message_id, with_for_update={"of": SupportMessage}, populate_existing=True
+    )
+    if message is None:
+        raise NotFoundError("message")
     if message.answered_at is not None:
         raise ApiError(409, "already_answered", "This message has already been answered.")
     quoted_body = "\n".join(f"> {line}" for line in message.body.splitlines())
