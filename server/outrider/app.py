@@ -4,6 +4,7 @@ from importlib.metadata import version
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import request
 from flask_migrate import Migrate
 from flask_wtf import CSRFProtect
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -62,6 +63,7 @@ def create_app(settings: Settings) -> APIFlask:
     app.json = JsonProvider(app)
 
     init_request_log(app)
+    app.before_request(buffer_request_body)
     init_http_headers(app)
     init_error_handlers(app)
     init_openapi(app)
@@ -79,6 +81,11 @@ def create_app(settings: Settings) -> APIFlask:
     proxy_count = settings.trusted_proxy_count
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
     return app
+
+
+def buffer_request_body() -> None:
+    """Read the body before the first query, so that a slow link holds no database connection."""
+    request.get_data()
 
 
 def init_database(app: APIFlask, settings: Settings) -> None:

@@ -61,10 +61,12 @@ def stream_export(rider_id: UUID) -> Iterator[str]:
     trips = db.session.scalars(
         select(Trip).where(Trip.rider_id == rider_id).order_by(Trip.started_at)
     ).all()
-    yield export_account(rider).model_dump_json().removesuffix("]}")
+    account_json = export_account(rider).model_dump_json()
+    # Each commit returns the connection to the pool while a slow client reads.
+    db.session.commit()
+    yield account_json.removesuffix("]}")
     for index, trip in enumerate(trips):
         trip_json = export_trip(trip)
-        # Return the connection to the pool while a slow client reads.
         db.session.commit()
         yield f",{trip_json}" if index else trip_json
     yield "]}"
