@@ -1,5 +1,6 @@
 """Periodic Celery jobs. No request enqueues a job, so none depends on Redis or the worker."""
 
+import logging
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -19,6 +20,8 @@ from outrider.trips.service import end_stale_trips
 BROKER_TIMEOUT_S = 1
 HEARTBEAT_TIMEOUT_S = 0.25
 HEARTBEAT_CLIENT_EXTENSION = "heartbeat_client"
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -89,11 +92,19 @@ def _create_celery(settings: Settings) -> Celery:
 
 
 def _schedule_job(app: Flask, celery: Celery, job: Job) -> None:
-    def run_job() -> None:
-        with app.app_context():
-            job.function()
-
     name = job.function.__name__
+
+    def run_job() -> bool:
+        """Return whether the job succeeded."""
+        try:
+            with app.app_context():
+                job.function()
+        except Exception:
+            # Celery would log the exception's message, which can quote a row.
+            logger.exception("Job %s failed", name)
+            return False
+        return True
+
     task = celery.task(name=name, shared=False)(run_job)
     # Without an expiry, beat queues a backlog while the worker is down.
     celery.add_periodic_task(job.interval_s, task.s(), name=name, expires=2 * job.interval_s)

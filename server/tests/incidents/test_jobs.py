@@ -1,8 +1,10 @@
 import pytest
 
 from dev.processes import find_free_port
+from outrider import jobs
 from outrider.app import create_app
 from outrider.jobs import JOBS, check_deadlines, get_worker_heartbeat_age_s
+from outrider.logs import RedactingFormatter
 from tests.incident_factories import create_overdue_countdown
 
 
@@ -12,7 +14,22 @@ def test_scheduled_job_runs_as_a_task(app, name):
 
     result = celery.tasks[celery.conf.beat_schedule[name]["task"]].apply()
 
-    assert result.successful()
+    assert result.get() is True
+
+
+def test_failed_job_logs_no_personal_data(app, monkeypatch, caplog):
+    rider_email = "camille@example.com"
+
+    def raise_error():
+        raise ValueError(f"Failing row contains ({rider_email})")
+
+    monkeypatch.setattr(jobs, "open_overdue_incidents", raise_error)
+
+    app.extensions["celery"].tasks["check_deadlines"].apply()
+
+    log_text = "".join(map(RedactingFormatter().format, caplog.records))
+    assert "ValueError" in log_text
+    assert rider_email not in log_text
 
 
 def test_deadline_check_opens_incidents_and_records_a_heartbeat(rider):
