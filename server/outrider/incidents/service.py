@@ -31,6 +31,9 @@ from outrider.places.reverse import describe_position
 from outrider.riders.models import Rider
 
 COUNTDOWN_DURATION = timedelta(seconds=60)
+# The phone reports every 10 s. Older times that persist for this long mean that its clock was
+# set back, not that a report was overtaken.
+REORDERING_PERIOD = timedelta(seconds=30)
 
 logger = logging.getLogger(__name__)
 
@@ -120,8 +123,14 @@ def _apply_cancellation(incident: Incident, event: IncidentEvent) -> None:
 def _accepts_report(incident: Incident, report: IncidentPosition) -> bool:
     """Refuse a report that a newer one overtook, and stop tracking a rider who needs no help."""
     needs_help = incident.resolved_at is None or incident.status is IncidentStatus.RESCUE_SENT
-    is_newest = incident.report_phone_time is None or report.t >= incident.report_phone_time
-    return needs_help and is_newest
+    return needs_help and not _is_overtaken(incident, report)
+
+
+def _is_overtaken(incident: Incident, report: IncidentPosition) -> bool:
+    if incident.report_phone_time is None or incident.report_received_at is None:
+        return False
+    is_recent = get_utc_now() - incident.report_received_at < REORDERING_PERIOD
+    return is_recent and report.t < incident.report_phone_time
 
 
 def _insert_if_absent(

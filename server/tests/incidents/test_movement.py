@@ -12,6 +12,7 @@ from tests.incident_factories import (
     create_open_incident,
     list_events,
     list_queue_ids,
+    move_time_back,
     post_action,
 )
 
@@ -77,6 +78,17 @@ def test_overtaken_report_cancels_nothing(rider, rider_client):
     response = post_report(rider_client, incident, distance_m=60, t=earlier_time)
 
     assert response.json["status"] == "open"
+
+
+def test_reports_resume_after_the_phone_clock_was_set_back(rider, rider_client):
+    incident = create_open_incident(rider)
+    post_report(rider_client, incident, distance_m=2)
+    move_time_back(incident, "report_received_at", seconds=30)
+    earlier_time = (get_utc_now() - timedelta(hours=1)).isoformat()
+
+    post_report(rider_client, incident, distance_m=30, t=earlier_time)
+
+    assert incident.report_lat == build_report_body(distance_m=30)["lat"]
 
 
 @pytest.mark.parametrize("offset_h", [-1, 1])
