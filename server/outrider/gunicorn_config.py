@@ -23,10 +23,11 @@ def post_worker_init(worker: Worker) -> None:
     """Load the place data and the templates, which would otherwise delay the first incident."""
     # Imported here: at the top, the master would import the app before gevent's patching.
     from outrider.places.coverage import is_covered
-    from outrider.places.towns import find_nearest_town
+    from outrider.places.reverse import describe_position
 
     is_covered(0, 0)
-    find_nearest_town(0, 0)
+    with worker.wsgi.app_context():
+        describe_position(0, 0)
     templates = worker.wsgi.jinja_env
     for name in templates.list_templates():
         templates.get_template(name)
