@@ -83,7 +83,7 @@ def seed_trip(rider: Rider, sample: SampleTrip) -> None:
         destination_lon=sample.destination[1],
     )
     save_trip(rider, trip_id, plan)
-    add_points(rider, trip_id, points)
+    add_points(rider.id, trip_id, points)
     end_trip(rider, trip_id, TripEnd(ended_at=points[-1].t, has_arrived=True))
     if sample.title:
         ride = publish_ride(

@@ -6,8 +6,12 @@ from itertools import accumulate, pairwise
 
 import numpy as np
 
-from outrider.geometry import METRES_PER_DEGREE, LatLon, get_distance_m
+from outrider.geometry import METRES_PER_DEGREE, LatLon, get_bearing_deg, get_distance_m
 from outrider.trips.track import Track
+
+PROFILE_STEP_M = 5
+# Both along and across the road.
+ACCELERATION_MPS2 = 2.5
 
 
 def sample_line(line: Sequence[LatLon], step_m: float) -> list[LatLon]:
@@ -16,6 +20,22 @@ def sample_line(line: Sequence[LatLon], step_m: float) -> list[LatLon]:
     sample_offsets_m = np.append(np.arange(0, offsets_m[-1], step_m), offsets_m[-1])
     lats = np.interp(sample_offsets_m, offsets_m, [position[0] for position in line])
     lons = np.interp(sample_offsets_m, offsets_m, [position[1] for position in line])
+    return list(zip(lats.tolist(), lons.tolist(), strict=True))
+
+
+def sample_ride(line: Sequence[LatLon], max_speed_mps: float) -> list[LatLon]:
+    """Return the 1 Hz positions of a rider who brakes for each bend and accelerates out of it."""
+    positions = sample_line(line, PROFILE_STEP_M)
+    headings_rad = np.unwrap(np.radians([get_bearing_deg(*pair) for pair in pairwise(positions)]))
+    curvatures = np.abs(np.gradient(headings_rad, PROFILE_STEP_M)).clip(1e-6)
+    limits = np.minimum(ACCELERATION_MPS2 / curvatures, max_speed_mps**2)
+    # The square of the speed changes by at most 2 × acceleration × distance.
+    ramp = 2 * ACCELERATION_MPS2 * PROFILE_STEP_M * np.arange(len(limits))
+    limits = np.minimum.accumulate(limits - ramp) + ramp
+    limits = np.minimum.accumulate((limits + ramp)[::-1])[::-1] - ramp
+    times_s = np.append(0, np.cumsum(PROFILE_STEP_M / np.sqrt(limits)))
+    fix_times_s = np.arange(times_s[-1] + 1)
+    lats, lons = (np.interp(fix_times_s, times_s, axis) for axis in np.array(positions).T)
     return list(zip(lats.tolist(), lons.tolist(), strict=True))
 
 

@@ -3,7 +3,7 @@
 from apiflask import HTTPTokenAuth
 from flask import request
 
-from outrider.auth.sessions import authenticate_session
+from outrider.auth.sessions import decode_session_id, load_session_rider
 from outrider.errors import UnauthorizedError
 from outrider.riders.models import Rider
 
@@ -12,7 +12,7 @@ rider_auth = HTTPTokenAuth()
 
 def authenticate_token(token: str) -> Rider:
     """Raises UnauthorizedError when `token` is malformed, expired or revoked."""
-    return authenticate_session(token).rider
+    return load_session_rider(decode_session_id(token))
 
 
 rider_auth.verify_token(authenticate_token)

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from outrider.auth.models import RiderSession
 from outrider.auth.schemas import SessionSchema
@@ -17,6 +17,10 @@ from outrider.riders.models import Rider
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "rider"
+# Built once, because it runs for every position upload.
+SELECT_SESSION_RIDER_ID = select(RiderSession.rider_id).where(
+    RiderSession.id == bindparam("session_id"), RiderSession.expires_at > bindparam("now")
+)
 
 
 def create_session(rider: Rider) -> SessionSchema:
@@ -42,12 +46,21 @@ def revoke_session(token: str) -> None:
     db.session.commit()
 
 
-def authenticate_session(token: str) -> RiderSession:
-    """Raises UnauthorizedError when `token` is malformed, expired or revoked."""
-    session = db.session.get(RiderSession, decode_session_id(token))
+def get_session_rider_id(session_id: UUID) -> UUID:
+    """Raises UnauthorizedError when the session is expired or revoked."""
+    parameters = {"session_id": session_id, "now": get_utc_now()}
+    rider_id: UUID | None = db.session.connection().scalar(SELECT_SESSION_RIDER_ID, parameters)
+    if rider_id is None:
+        raise UnauthorizedError
+    return rider_id
+
+
+def load_session_rider(session_id: UUID) -> Rider:
+    """Raises UnauthorizedError when the session is expired or revoked."""
+    session = db.session.get(RiderSession, session_id)
     if session is None or session.expires_at <= get_utc_now():
         raise UnauthorizedError
-    return session
+    return session.rider
 
 
 def list_active_session_ids(rider_id: UUID) -> list[UUID]:
@@ -69,6 +82,7 @@ def issue_token(session_id: UUID, expires_at: datetime) -> SessionSchema:
 
 
 def decode_session_id(token: str) -> UUID:
+    """Raises UnauthorizedError when `token` is malformed or expired."""
     try:
         claims = jwt.decode(
             token,

@@ -1,20 +1,20 @@
 """Authorises each connection and puts it in the room of its one credential."""
 
+from uuid import UUID
+
 from flask import request, session
 from flask_socketio import ConnectionRefusedError, join_room
 
-from outrider.auth.guards import authenticate_token
-from outrider.auth.sessions import authenticate_session
+from outrider.auth.sessions import decode_session_id, load_session_rider
 from outrider.config import get_settings
 from outrider.console.sessions import find_session
 from outrider.error_handlers import convert_exception
 from outrider.errors import UnauthorizedError
 from outrider.live.rooms import get_operator_session_room, get_rider_session_room, get_share_room
-from outrider.riders.models import Rider
 from outrider.sharing.service import find_shared_trip
 
 # The key in Flask-SocketIO's per-connection session, which never reaches a cookie.
-RIDER_TOKEN_KEY = "rider_token"
+RIDER_SESSION_KEY = "rider_session_id"
 
 
 def handle_connect(auth: object = None) -> None:
@@ -26,11 +26,12 @@ def handle_connect(auth: object = None) -> None:
         raise ConnectionRefusedError(error.code, error.to_body()) from None
 
 
-def authenticate_connected_rider() -> Rider:
-    """Check the token again, because its session may have been revoked since the connection."""
-    if RIDER_TOKEN_KEY not in session:
+def get_connected_session_id() -> UUID:
+    """Return the id of the rider's session, which may have been revoked since the connection."""
+    if RIDER_SESSION_KEY not in session:
         raise UnauthorizedError
-    return authenticate_token(session[RIDER_TOKEN_KEY])
+    session_id: UUID = session[RIDER_SESSION_KEY]
+    return session_id
 
 
 def _authorize_room(auth: dict[str, object]) -> str:
@@ -42,9 +43,10 @@ def _authorize_room(auth: dict[str, object]) -> str:
 
 
 def _authorize_rider(token: str) -> str:
-    rider_session = authenticate_session(token)
-    session[RIDER_TOKEN_KEY] = token
-    return get_rider_session_room(rider_session.id)
+    session_id = decode_session_id(token)
+    load_session_rider(session_id)
+    session[RIDER_SESSION_KEY] = session_id
+    return get_rider_session_room(session_id)
 
 
 def _authorize_contact(share_token: str) -> str:

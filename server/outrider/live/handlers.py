@@ -4,12 +4,13 @@ from typing import Any, TypedDict
 
 from pydantic import ValidationError
 
+from outrider.auth.sessions import get_session_rider_id, load_session_rider
 from outrider.error_handlers import convert_exception, convert_validation_error
 from outrider.incidents.models import Incident
 from outrider.incidents.schemas import IncidentSchema
 from outrider.incidents.service import create_incident, report_position
 from outrider.live.admission import limit_concurrent_uploads
-from outrider.live.connections import authenticate_connected_rider
+from outrider.live.connections import get_connected_session_id
 from outrider.live.schemas import IncidentCreateEvent, IncidentPositionEvent, TripPositionEvent
 from outrider.trips.service import add_points
 
@@ -23,20 +24,20 @@ class Acknowledgement(TypedDict):
 
 @limit_concurrent_uploads()
 def handle_trip_position(payload: object = None) -> Acknowledgement:
-    rider = authenticate_connected_rider()
+    rider_id = get_session_rider_id(get_connected_session_id())
     event = TripPositionEvent.model_validate(payload)
-    add_points(rider, event.trip_id, event.points)
+    add_points(rider_id, event.trip_id, event.points)
     return {"status": 204, "body": None}
 
 
 def handle_incident_create(payload: object = None) -> Acknowledgement:
-    rider = authenticate_connected_rider()
+    rider = load_session_rider(get_connected_session_id())
     event = IncidentCreateEvent.model_validate(payload)
     return _acknowledge_incident(create_incident(rider, event.id, event))
 
 
 def handle_incident_position(payload: object = None) -> Acknowledgement:
-    rider = authenticate_connected_rider()
+    rider = load_session_rider(get_connected_session_id())
     event = IncidentPositionEvent.model_validate(payload)
     return _acknowledge_incident(report_position(rider, event.incident_id, event))
 

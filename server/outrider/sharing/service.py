@@ -6,7 +6,7 @@ from sqlalchemy import or_, select
 
 from outrider.clock import get_utc_now
 from outrider.database import db
-from outrider.geometry import encode_polyline, get_length_m
+from outrider.geometry import encode_polyline
 from outrider.incidents.models import ESCALATED_STATUSES, Incident, IncidentStatus
 from outrider.incidents.queries import find_latest_incident
 from outrider.live.publishing import publish_event
@@ -19,6 +19,7 @@ from outrider.sharing.schemas import (
     ShareState,
     ShareStatus,
 )
+from outrider.trips.distance import measure_distance_m
 from outrider.trips.models import Trip, TripStatus
 from outrider.trips.track import clean_track, simplify_trail
 from outrider.trips.track_points import find_latest_point, load_track
@@ -45,16 +46,16 @@ def get_share_state(token: str) -> ShareState:
     if trip.status is TripStatus.ENDED:
         return ShareState(status=status, rider_name=rider_name, ended_at=trip.ended_at)
 
-    line = clean_track(load_track(trip.id))
+    track = load_track(trip.id)
     position = find_latest_point(trip.id) or incident
     last_signal_at = max(trip.last_signal_at, (incident or trip).last_signal_at)
     return ShareState(
         status=status,
         rider_name=rider_name,
         started_at=trip.started_at,
-        distance_m=round(get_length_m(line)),
+        distance_m=round(measure_distance_m(track)),
         position=SharedPosition.model_validate(position) if position else None,
-        trail=encode_polyline(simplify_trail(line)),
+        trail=encode_polyline(simplify_trail(clean_track(track))),
         last_update_age_s=(get_utc_now() - last_signal_at).total_seconds(),
         incident=SharedIncident.model_validate(incident) if incident else None,
     )
@@ -75,9 +76,8 @@ def get_share_status(trip: Trip, incident: Incident | None) -> ShareStatus:
     return ShareStatus.RIDING
 
 
-def publish_share_position(trip: Trip, position: SharedPosition) -> None:
-    if trip.share_token and trip.status is TripStatus.ACTIVE:
-        publish_event("trip:position", position.model_dump(), get_share_room(trip.share_token))
+def publish_share_position(token: str, position: SharedPosition) -> None:
+    publish_event("trip:position", position.model_dump(), get_share_room(token))
 
 
 def publish_share_update(trip: Trip) -> None:

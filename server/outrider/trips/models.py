@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from outrider.clock import get_utc_now
@@ -58,3 +58,4 @@ class TrackPoint(Base):
     lat: Mapped[float]
     lon: Mapped[float]
     accuracy_m: Mapped[float]
+    received_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -7,13 +7,14 @@ from sqlalchemy import Interval, func, select, type_coerce
 
 from outrider.database import db
 from outrider.errors import NotFoundError
-from outrider.geometry import encode_polyline, get_length_m
+from outrider.geometry import encode_polyline
 from outrider.pagination import Page, PageQuery, fetch_page
 from outrider.riders.models import Rider
 from outrider.sharing.messages import list_share_messages
+from outrider.trips.distance import measure_distance_m
 from outrider.trips.models import Trip, TripStatus
 from outrider.trips.schemas import TripDetail, TripSchema, TripTotals
-from outrider.trips.track import clean_track, drop_inaccurate_fixes, get_positions
+from outrider.trips.track import drop_inaccurate_fixes, get_positions
 from outrider.trips.track_points import load_track
 
 
@@ -29,7 +30,7 @@ def get_trip_detail(rider: Rider, trip_id: UUID) -> TripDetail:
     track = load_track(trip.id)
     fields = dict(TripSchema.model_validate(trip))
     if trip.status is TripStatus.ACTIVE:
-        fields["distance_m"] = round(get_length_m(clean_track(track)))
+        fields["distance_m"] = round(measure_distance_m(track))
     fields["polyline"] = encode_polyline(get_positions(drop_inaccurate_fixes(track)))
     fields["share_messages"] = list_share_messages(trip.id)
     return TripDetail.model_validate(fields)

@@ -4,15 +4,16 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 
 from outrider.clock import get_utc_now
 from outrider.database import db
 from outrider.errors import ApiError, NotFoundError
-from outrider.geometry import LatLon, encode_preview_polyline, get_length_m
+from outrider.geometry import LatLon, encode_preview_polyline
 from outrider.incidents.queries import has_unresolved_incident
-from outrider.places.reverse import describe_position
+from outrider.places.reverse import find_locality
 from outrider.riders.models import Rider
 from outrider.sharing.schemas import SharedPosition
 from outrider.sharing.service import (
@@ -20,6 +21,7 @@ from outrider.sharing.service import (
     publish_share_revocation,
     publish_share_update,
 )
+from outrider.trips.distance import measure_distance_m
 from outrider.trips.models import Trip, TripStatus
 from outrider.trips.schemas import TrackPointSchema, TripEnd, TripUpdate
 from outrider.trips.times import resolve_interval, resolve_start
@@ -30,9 +32,20 @@ SHARE_LIFETIME_AFTER_END = timedelta(hours=24)
 STALE_TRIP_AGE = timedelta(hours=24)
 MAX_DISTANCE_M = 2**31 - 1
 PLAN_FIELDS = {"route_mode", "destination_lat", "destination_lon"}
+# Built once, because it runs for every position upload. It locks the trip until the commit.
+RECORD_SIGNAL = (
+    update(Trip)
+    .where(Trip.id == bindparam("trip_id"), Trip.rider_id == bindparam("owner_id"))
+    .values(last_signal_at=bindparam("now"))
+    .returning(Trip.status, Trip.share_token)
+)
 
 
 def save_trip(rider: Rider, trip_id: UUID, data: TripUpdate) -> Trip:
+    # With this lock, a concurrent request that turns sharing off revokes the token set here.
+    is_sharing_on = db.session.scalar(
+        select(Rider.share_default).where(Rider.id == rider.id).with_for_update(read=True)
+    )
     db.session.execute(insert(Trip).values(id=trip_id, rider_id=rider.id).on_conflict_do_nothing())
     trip = lock_trip(rider.id, trip_id)
     if data.started_at and trip.phone_started_at is None and trip.status is TripStatus.ACTIVE:
@@ -43,31 +56,26 @@ def save_trip(rider: Rider, trip_id: UUID, data: TripUpdate) -> Trip:
     previous_token = trip.share_token
     if "share_token" in data.model_fields_set:
         # With sharing off, the token is dropped. A refusal would also lose the trip.
-        set_share_token(trip, data.share_token if rider.share_default else None)
+        set_share_token(trip, data.share_token if is_sharing_on else None)
     db.session.commit()
     if previous_token and previous_token != trip.share_token:
         publish_share_revocation(previous_token)
     return trip
 
 
-def add_points(rider: Rider, trip_id: UUID, points: Sequence[TrackPointSchema]) -> None:
+def add_points(rider_id: UUID, trip_id: UUID, points: Sequence[TrackPointSchema]) -> None:
     """Store `points`, also after the end of the trip, and pass the newest to its contacts."""
-    trip = db.session.scalar(
-        update(Trip)
-        .where(Trip.id == trip_id, Trip.rider_id == rider.id)
-        .values(last_signal_at=get_utc_now())
-        .returning(Trip),
-        execution_options={"populate_existing": True},
-    )
-    if trip is None:
+    parameters = {"trip_id": trip_id, "owner_id": rider_id, "now": get_utc_now()}
+    row = db.session.connection().execute(RECORD_SIGNAL, parameters).first()
+    if row is None:
         raise NotFoundError("trip")
-    insert_points(trip.id, points)
-    if trip.status is TripStatus.ENDED:
-        summarize_track(trip)
+    insert_points(trip_id, points)
+    if row.status is TripStatus.ENDED:
+        summarize_track(lock_trip(rider_id, trip_id))
     db.session.commit()
-    if points:
+    if points and row.share_token and row.status is TripStatus.ACTIVE:
         newest_point = max(points, key=lambda point: point.t)
-        publish_share_position(trip, SharedPosition.model_validate(newest_point))
+        publish_share_position(row.share_token, SharedPosition.model_validate(newest_point))
 
 
 def end_trip(rider: Rider, trip_id: UUID, data: TripEnd) -> Trip:
@@ -137,11 +145,13 @@ def check_no_unresolved_incident(trip: Trip) -> None:
 
 
 def set_share_token(trip: Trip, token: str | None) -> None:
-    other_trip = select(Trip.id).where(Trip.share_token == token, Trip.id != trip.id)
-    if token and db.session.scalar(other_trip):
-        raise ApiError(409, "share_token_taken", "This link can’t be used. Share the ride again.")
     trip.share_token = token
     update_share_expiry(trip)
+    try:
+        db.session.flush()
+    except IntegrityError:  # The unique constraint on share_token.
+        message = "This link can’t be used. Share the ride again."
+        raise ApiError(409, "share_token_taken", message) from None
 
 
 def update_share_expiry(trip: Trip) -> None:
@@ -159,8 +169,9 @@ def mark_ended(trip: Trip, ended_at: datetime) -> None:
 
 
 def summarize_track(trip: Trip) -> None:
-    line = clean_track(load_track(trip.id))
-    trip.distance_m = min(round(get_length_m(line)), MAX_DISTANCE_M)
+    track = load_track(trip.id)
+    line = clean_track(track)
+    trip.distance_m = min(round(measure_distance_m(track)), MAX_DISTANCE_M)
     trip.preview_polyline = encode_preview_polyline(line)
     if line:
         trip.start_label = find_town_name(line[0])
@@ -168,4 +179,5 @@ def summarize_track(trip: Trip) -> None:
 
 
 def find_town_name(position: LatLon) -> str | None:
-    return describe_position(*position).town
+    town = find_locality(*position).town
+    return town.name if town else None

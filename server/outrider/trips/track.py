@@ -1,7 +1,6 @@
 """Turns GPS fixes into the line that was ridden. Pure functions.
 
-Summing the distances between raw fixes overstates a trip: noise lengthens every step, and a
-parked phone drifts. Rates of movement exist only inside these functions and are never stored.
+Rates of movement exist only inside these functions and are never stored.
 """
 
 from collections.abc import Sequence
@@ -19,7 +18,7 @@ POSITION = slice(LAT, LON + 1)
 MAX_ACCURACY_M = 50
 # A fix that is reached and left faster than this, in opposite directions, is an outlier.
 MAX_RATE_MPS = 90
-STOP_HALF_WINDOW_S = 15
+STOP_WINDOW_S = 15
 STOP_MAX_RATE_MPS = 1.2
 # Savitzky-Golay weights: a parabola through seven fixes removes noise and keeps a hairpin.
 SMOOTHING_WEIGHTS = np.array([-2, 3, 6, 7, 6, 3, -2]) / 21
@@ -83,7 +82,8 @@ def remove_noise(track: Track) -> Track:
     noise_m = float(np.median(corrections_m))
     # A correction far above the typical one is the apex of a hairpin, not noise.
     is_noise = corrections_m <= MAX_CORRECTION_FACTOR * noise_m
-    moving = drop_stops(np.where(is_noise[:, np.newaxis], smoothed, track))
+    denoised = np.where(is_noise[:, np.newaxis], smoothed, track)
+    moving = denoised[~find_stops(denoised)]
     return drop_short_steps(moving, min(MIN_STEP_FACTOR * noise_m, MAX_MIN_STEP_M))
 
 
@@ -97,18 +97,28 @@ def drop_short_steps(track: Track, min_step_m: float) -> Track:
     return track[is_kept]
 
 
-def drop_stops(track: Track) -> Track:
-    """Drop the fixes taken at rest, except the first and the last of the track."""
-    times_s = track[:, TIME_S]
-    before = track[np.searchsorted(times_s, times_s - STOP_HALF_WINDOW_S)]
-    after = track[np.searchsorted(times_s, times_s + STOP_HALF_WINDOW_S, side="right") - 1]
-    is_stopped = is_at_rest(before, track) | is_at_rest(track, after)
+def find_stops(track: Track) -> NDArray[np.bool_]:
+    """Mark the fixes taken at rest, except the first and the last of the track."""
+    is_stopped = is_at_rest(track, -STOP_WINDOW_S) | is_at_rest(track, STOP_WINDOW_S)
     is_stopped[[0, -1]] = False
-    return track[~is_stopped]
+    return is_stopped
 
 
-def is_at_rest(start: Track, end: Track) -> NDArray[np.bool_]:
-    return get_distances_m(start, end) < STOP_MAX_RATE_MPS * (end[:, TIME_S] - start[:, TIME_S])
+def is_at_rest(track: Track, window_s: float) -> NDArray[np.bool_]:
+    """Mark each fix that the phone stayed near for `window_s` after it (before it if negative)."""
+    end = get_window_ends(track, window_s)
+    radii_m = STOP_MAX_RATE_MPS * np.abs(end[:, TIME_S] - track[:, TIME_S])
+    # A hairpin also returns to where it began, but is far away in between.
+    middle = get_window_ends(track, window_s / 2)
+    return np.maximum(get_distances_m(track, end), get_distances_m(track, middle) / 2) < radii_m
+
+
+def get_window_ends(track: Track, window_s: float) -> Track:
+    """Return, for each fix, the fix furthest from it in time within `window_s`."""
+    times_s = track[:, TIME_S]
+    if window_s < 0:
+        return track[np.searchsorted(times_s, times_s + window_s)]
+    return track[np.searchsorted(times_s, times_s + window_s, side="right") - 1]
 
 
 def get_distances_m(start: Track, end: Track) -> NDArray[np.float64]:

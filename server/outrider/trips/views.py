@@ -74,7 +74,7 @@ def delete_trip(trip_id: UUID) -> Response:
 @blueprint.output({}, status_code=204)
 def add_points(trip_id: UUID, json_data: TrackPointBatch) -> Response:
     """Add points in any order. A point whose `t` is already stored is ignored."""
-    service.add_points(get_current_rider(), trip_id, json_data.points)
+    service.add_points(get_current_rider().id, trip_id, json_data.points)
     return Response(status=204)
 
 

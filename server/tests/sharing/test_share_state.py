@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
 from outrider.clock import get_utc_now
 from outrider.database import db
@@ -8,6 +9,7 @@ from outrider.geometry import decode_polyline
 from outrider.sharing import service
 from outrider.sharing.schemas import ShareState, ShareStatus
 from outrider.sharing.service import get_share_state
+from outrider.trips.models import TrackPoint
 from tests.factories import (
     build_northbound_line,
     build_points,
@@ -42,6 +44,42 @@ def test_active_trip_shows_the_name_position_and_trail(trip):
     assert (state.status, state.rider_name, state.distance_m) == ("riding", "Camille Roux", 200)
     assert (state.position.lat, state.position.lon) == LINE[-1]
     assert decode_polyline(state.trail)[0] == LINE[0]
+
+
+def test_trail_does_not_keep_the_spacing_of_fixes(trip):
+    assert len(decode_polyline(get_share_state(TOKEN).trail)) == 2
+
+
+def upload_position(client, trip, position, t):
+    client.post(f"/trips/{trip.id}/points", json={"points": build_points([position], t)})
+
+
+def age_uploads(seconds):
+    earlier_time = TrackPoint.received_at - timedelta(seconds=seconds)
+    db.session.execute(update(TrackPoint).values(received_at=earlier_time))
+    db.session.commit()
+
+
+def test_position_follows_a_phone_whose_clock_was_set_back(rider_client, trip):
+    age_uploads(15)
+
+    upload_position(rider_client, trip, (43.8, 7.5), trip.started_at - timedelta(hours=1))
+
+    assert get_share_state(TOKEN).position.lat == 43.8
+
+
+def test_overtaken_upload_does_not_move_the_position_back(rider_client, trip):
+    upload_position(rider_client, trip, (43.8, 7.5), trip.started_at - timedelta(seconds=5))
+
+    assert get_share_state(TOKEN).position.lat == LINE[-1][0]
+
+
+def test_late_duplicate_does_not_move_the_position_back(rider_client, trip):
+    age_uploads(60)
+
+    upload_position(rider_client, trip, LINE[0], trip.started_at)
+
+    assert get_share_state(TOKEN).position.lat == LINE[-1][0]
 
 
 def test_trip_without_points_has_no_position(rider):
