@@ -20,7 +20,7 @@ ROUNDABOUT_SPEED_KMH = 30
 # The bend cost of a segment is its duration divided by 1 + BEND_REWARD * the bend share near it.
 BEND_REWARD = 10
 BEND_SHARE_REACH_M = 150
-# Nobody rides out for the bends of these roads.
+# The bends of these roads earn no reward.
 MINOR_ROAD_FLAGS = (
     RoadFlag.RESIDENTIAL
     | RoadFlag.SERVICE
@@ -28,8 +28,7 @@ MINOR_ROAD_FLAGS = (
     | RoadFlag.ROUNDABOUT
     | RoadFlag.RESTRICTED
 )
-MINOR_ROAD_SHARE_FACTOR = 0.3
-MINOR_ROAD_COST_FACTOR = 2.5
+MINOR_ROAD_COST_FACTOR = 2
 
 MIN_SEGMENT_LENGTH_M = 0.01
 ROWS_PER_WRITE = 100_000
@@ -80,7 +79,7 @@ def _get_bend_cost_factors(strokes: Strokes, curvatures: Floats) -> Floats:
     shares = bend_lengths_m / (windows_m[:, 1] - windows_m[:, 0])
     factors: Floats = np.where(
         strokes.ways["flags"] & MINOR_ROAD_FLAGS,
-        MINOR_ROAD_COST_FACTOR / (1 + BEND_REWARD * MINOR_ROAD_SHARE_FACTOR * shares),
+        MINOR_ROAD_COST_FACTOR,
         1 / (1 + BEND_REWARD * shares),
     )
     return factors
