@@ -8,8 +8,11 @@ import { OPERATOR_EMAILS } from "./operators";
 
 /** The addresses that `start-stack.ts` has published. */
 export function getStack() {
-  const { TEST_APP_URL = "", TEST_API_URL = "", TEST_MAIL_URL = "" } = process.env;
-  return { appUrl: TEST_APP_URL, apiUrl: TEST_API_URL, mailUrl: TEST_MAIL_URL };
+  return {
+    appUrl: process.env.TEST_APP_URL ?? "",
+    apiUrl: process.env.TEST_API_URL ?? "",
+    mailUrl: process.env.TEST_MAIL_URL ?? "",
+  };
 }
 
 export function createEmail() {
