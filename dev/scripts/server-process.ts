@@ -4,6 +4,9 @@ import { createInterface } from "node:readline";
 
 const READY_LINE = "Outrider server is ready";
 
+/** The server exited while starting, and has printed the cause itself. */
+export class ServerExitError extends Error {}
+
 /** The server's Python. Started directly, it receives the signals that Poetry would not pass on. */
 function findServerPython(): string {
   const script = "import flask, sys; print(sys.executable)";
@@ -29,7 +32,7 @@ export function startServer(args: string[], onLine: (line: string) => void): Pro
       onLine(line);
       if (line.includes(READY_LINE)) resolve(server);
     });
-    server.once("exit", (code) => reject(new Error(`The server stopped with exit code ${code}.`)));
+    server.once("exit", (code) => reject(new ServerExitError(`Server exit code: ${code}`)));
   });
 }
 

@@ -2,7 +2,7 @@
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 
-import { startServer, stopProcess } from "./server-process";
+import { ServerExitError, startServer, stopProcess } from "./server-process";
 
 const METRO_PORT = "8081";
 
@@ -27,6 +27,6 @@ async function runDevStack(): Promise<void> {
 }
 
 runDevStack().catch((error: Error) => {
-  console.error(error.message);
+  if (!(error instanceof ServerExitError)) console.error(error.message);
   process.exit(1);
 });

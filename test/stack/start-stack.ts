@@ -21,7 +21,7 @@ async function listenOnFreePort(listener?: RequestListener) {
 function exportDevEntry() {
   execFileSync(
     "npx",
-    ["expo", "export", "dev", "-p", "web", "--dev", "--output-dir", WEB_DIRECTORY],
+    ["expo", "export", "-p", "web", "--dev", "--output-dir", WEB_DIRECTORY, "dev"],
     {
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
       stdio: ["ignore", "ignore", "inherit"],
