@@ -8,6 +8,7 @@ from outrider.incidents.queries import has_unresolved_incident
 from outrider.riders.models import Rider
 from outrider.riders.schemas import RiderUpdate
 from outrider.sharing.service import publish_share_revocation
+from outrider.trips.models import Trip
 from outrider.trips.service import revoke_share_tokens
 
 
@@ -31,8 +32,13 @@ def update_rider(rider: Rider, changes: RiderUpdate) -> Rider:
 
 def delete_rider(rider: Rider) -> None:
     """Delete the account. Foreign keys cascade to every row that the rider owns."""
+    rider_row = select(Rider.id).where(Rider.id == rider.id)
+    # A request that holds a trip still checks its foreign key to the rider. So that it cannot
+    # deadlock, the rider is locked against that check only once the trips are locked.
+    db.session.execute(rider_row.with_for_update(key_share=True))
+    db.session.execute(select(Trip.id).where(Trip.rider_id == rider.id).with_for_update())
     # FOR UPDATE waits for an incident that is being inserted, so the check sees it.
-    db.session.execute(select(Rider.id).where(Rider.id == rider.id).with_for_update())
+    db.session.execute(rider_row.with_for_update())
     if has_unresolved_incident(rider_id=rider.id):
         message = "You have a crash alert in progress. Cancel the alert first."
         raise ApiError(409, "incident_unresolved", message)

@@ -96,6 +96,6 @@ def save_share_message(
 ) -> ShareMessageSchema:
     """Record the status of a text message that the phone sends to a contact."""
     rider = get_current_rider()
-    trip = queries.get_trip(rider, trip_id)
+    trip = service.lock_trip(rider.id, trip_id)
     message = messages.save_share_message(rider, trip, message_id, json_data)
     return ShareMessageSchema.model_validate(message)

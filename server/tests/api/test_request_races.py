@@ -87,3 +87,16 @@ def test_token_sent_while_sharing_is_being_turned_off_is_dropped(rider_client):
     response = send_during(statement, rider_client, "PUT", f"/trips/{uuid4()}", body)
 
     assert response.json["share_token"] is None
+
+
+def test_account_deletion_does_not_deadlock_with_a_change_of_its_trip(rider, rider_client):
+    create_trip(rider)
+
+    with ThreadPoolExecutor(1) as executor, db.engine.begin() as connection:
+        connection.execute(update(Trip).values(has_arrived=True))
+        deletion = executor.submit(rider_client.delete, "/me")
+        wait_until(lambda: count_blocked_connections() == 1, 30, "the deletion to block")
+        # PostgreSQL checks the foreign key again when a transaction updates a row twice.
+        connection.execute(update(Trip).values(distance_m=1))
+
+    assert deletion.result().status_code == 204
