@@ -223,3 +223,21 @@ test("axe finds no serious issue from a new incident to history", async ({ desk,
   await expect(desk.getByRole("table")).toBeVisible();
   expect(await listSeriousViolations(desk)).toEqual([]);
 });
+
+for (const noteLength of [60, 300]) {
+  test(`"Log call" needs no scroll with ${noteLength} characters of notes`, async ({ desk }) => {
+    const notes = "Type 1 diabetes, insulin pump on the left hip. ".repeat(7).slice(0, noteLength);
+    const incident = await createOpenIncident({
+      profile: { consent_medical: true, blood_type: "O+", medical_notes: notes },
+    });
+    await desk.setViewportSize({ width: 1280, height: 640 });
+    await desk.goto(incident.url);
+    await logUnansweredCalls(desk, 2);
+
+    await desk.reload();
+
+    await expect(desk.getByRole("button", { name: "Log call" })).toBeInViewport({ ratio: 1 });
+    await expect(desk.getByRole("paragraph").getByText(notes)).toBeInViewport({ ratio: 1 });
+    await incident.cancel();
+  });
+}

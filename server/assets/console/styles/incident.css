@@ -121,11 +121,6 @@
   grid-column: 1 / -1;
 }
 
-.rider-wide .user-text {
-  font-size: 14px;
-  line-height: 18px;
-}
-
 a.value:hover {
   color: var(--blue);
 }

@@ -17,9 +17,13 @@
       <h2 class="kicker">Blood type</h2>
       {% if rider.blood_type %}<strong class="value">{{ rider.blood_type }}</strong>{% else %}<p class="muted">Not given</p>{% endif %}
     </div>
-    <div class="stack {{ 'rider-wide' if (rider.medical_notes or '') | length > 100 }}">
+    <div class="stack">
       <h2 class="kicker">Medical notes</h2>
-      <p class="{{ 'user-text' if rider.medical_notes else 'muted' }}">{{ rider.medical_notes or "None given" }}</p>
+      {% if has_long_notes %}
+        <p class="text-amber">Shown above the map</p>
+      {% else %}
+        <p class="{{ 'user-text' if notes else 'muted' }}">{{ notes or "None given" }}</p>
+      {% endif %}
     </div>
   {% else %}
     <div class="stack rider-wide">
