@@ -112,6 +112,24 @@ describe("impact", () => {
     expect(detectCrashes(inputs)).toHaveLength(1);
   });
 
+  test("the receiver's speed confirms it while the engine runs and accurate fixes drift", () => {
+    const inputs = mapFixes(
+      recordImpact(() => ({ vibrationG: VIBRATION_G.idle })),
+      (fix) => ({ ...fix, ...getDestinationPoint(fix, fix.timeMs / 2000, 90) }),
+    );
+    expect(detectCrashes(inputs)).toHaveLength(1);
+  });
+
+  test("a very smooth ride through a tunnel is no stillness", () => {
+    const inputs = record(120, (timeS) => ({
+      speedKmh: 70,
+      vibrationG: 0.04,
+      pulseG: isDuringPulse(timeS, 20) ? 6 : undefined,
+      accuracyM: timeS > 20 ? null : 4,
+    }));
+    expect(detectCrashes(inputs)).toEqual([]);
+  });
+
   test("fixes confirm it when the accelerometer stops", () => {
     const inputs = recordImpact().filter((input) => isFix(input) || input.timeMs < 20_500);
     expect(detectCrashes(inputs)).toHaveLength(1);
@@ -150,6 +168,21 @@ describe("a vibrating mount", () => {
 describe("tip-over", () => {
   test("a slide below 2 g is reported once", () => {
     expect(detectCrashes(recordSlide())).toMatchObject([{ trigger: "tip_over" }]);
+  });
+
+  test.each([18, 25, 35])("a short slide from a steady %d km/h is detected", (speedKmh) => {
+    const inputs = recordSlide((timeS) => ({
+      speedKmh: speedKmh * (1 - getRamp(timeS, 30, 31.5)),
+    }));
+    expect(detectCrashes(inputs)).toHaveLength(1);
+  });
+
+  test("a fall at the end of hard braking is detected by its scraping", () => {
+    const inputs = recordSlide((timeS) => ({
+      speedKmh: 70 * (1 - getRamp(timeS, 27.5, 31.5)),
+      vibrationG: timeS > 30 && timeS < 33 ? VIBRATION_G.slide : undefined,
+    }));
+    expect(detectCrashes(inputs)).toHaveLength(1);
   });
 
   test("a rider who crawls is detected", () => {

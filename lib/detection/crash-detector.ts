@@ -3,14 +3,15 @@ import type { Fix } from "@/lib/geo/types";
 
 import { FixHistory } from "./fix-history";
 import { Frame, FRAME_MS, getFrameTime } from "./frame";
-import { findImpactTime } from "./impact";
-import { getIncidentPosition } from "./incident-position";
-import { findRestWindow } from "./rest-window";
-import { MAX_SLIDE_MS, MAX_TILTED_REST_DELAY_MS, REST_WINDOW_MS } from "./thresholds";
+import { findImpactTime, getCrashPeakG } from "./impact";
+import { findRestPosition, getLastPosition } from "./incident-position";
+import { findPendingTriggers, ResumedTriggers } from "./pending-triggers";
+import { findRestWindow, type RestWindow } from "./rest-window";
+import { MAX_TILTED_REST_DELAY_MS, REST_WINDOW_MS, RIDING_SPEED_MPS } from "./thresholds";
 import { TimeSeries } from "./time-series";
 import { Timeline } from "./timeline";
 import { findRotation, findTipOverTime, type Rotation } from "./tip-over";
-import type { AccelerometerSample, CrashDetector, SuspectedCrash } from "./types";
+import type { AccelerometerSample, CrashDetector, PendingTrigger, SuspectedCrash } from "./types";
 
 /** The longest look-back, from the end of a rest window to the seconds before its tip-over. */
 const RETENTION_MS = REST_WINDOW_MS + MAX_TILTED_REST_DELAY_MS + 10 * FRAME_MS;
@@ -25,7 +26,8 @@ function isValidSample({ timeMs, x, y, z }: AccelerometerSample): boolean {
  * Each second, the detector asks whether the last 30 s were rest, and only then looks back for a
  * trigger. By then every late sample and fix around the trigger has arrived.
  */
-export function createCrashDetector(): CrashDetector {
+export function createCrashDetector(storedTriggers: PendingTrigger[] = []): CrashDetector {
+  const resumedTriggers = new ResumedTriggers(storedTriggers);
   const timeline = new Timeline();
   const frames = new TimeSeries<Frame>(RETENTION_MS);
   const rotations = new TimeSeries<Rotation>(RETENTION_MS);
@@ -70,26 +72,45 @@ export function createCrashDetector(): CrashDetector {
     return frame;
   }
 
-  function detectCrash(nowMs: number): SuspectedCrash | null {
-    const window = findRestWindow(history, nowMs);
-    if (!window) return null;
+  function findCrash(window: RestWindow): Omit<SuspectedCrash, "detectedAtMs"> | null {
     const impactMs = findImpactTime(history, window);
     const triggerMs = impactMs ?? findTipOverTime(history, rotations, window);
     if (triggerMs === null) return null;
 
-    const crashFrames = frames.getRange(triggerMs - 2 * FRAME_MS, triggerMs + MAX_SLIDE_MS);
-    const crash: SuspectedCrash = {
+    const speedMps = Math.max(track.getSpeedBeforeMps(triggerMs), RIDING_SPEED_MPS);
+    return {
       trigger: impactMs === null ? "tip_over" : "impact",
       triggeredAtMs: timeline.getClockTime(triggerMs),
-      detectedAtMs: timeline.getClockTime(nowMs),
-      peakG: Math.max(...crashFrames.map(({ peakG }) => peakG)),
-      position: getIncidentPosition(track, window, triggerMs),
+      peakG: getCrashPeakG(history, triggerMs),
+      position: findRestPosition(track, window) ?? getLastPosition(track, triggerMs, speedMps),
     };
+  }
+
+  function detectCrash(nowMs: number): SuspectedCrash | null {
+    resumedTriggers.update(nowMs, timeline.getClockTime(nowMs));
+    const window = findRestWindow(history, nowMs);
+    const crash = window && (findCrash(window) ?? resumedTriggers.findCrash(history, window));
+    if (!crash) return null;
+
     // Forget this crash's triggers, so that it is reported once and the next one is detected.
     frames.clear();
     rotations.clear();
-    return crash;
+    resumedTriggers.clear();
+    return { ...crash, detectedAtMs: timeline.getClockTime(nowMs) };
   }
 
-  return { addSample, addFix };
+  function getPendingTriggers(): PendingTrigger[] {
+    const triggers = currentFrame
+      ? findPendingTriggers(history, rotations, currentFrame.timeMs)
+      : [];
+    return [
+      ...resumedTriggers.getAll(),
+      ...triggers.map((trigger) => ({
+        ...trigger,
+        triggeredAtMs: timeline.getClockTime(trigger.triggeredAtMs),
+      })),
+    ];
+  }
+
+  return { addSample, addFix, getPendingTriggers };
 }

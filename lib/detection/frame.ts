@@ -1,3 +1,5 @@
+import { getMedian } from "@/lib/math";
+
 import { getDotProduct, type Vector } from "./vector";
 
 export const FRAME_MS = 1_000;
@@ -33,6 +35,10 @@ export class Frame {
   getVibrationG(): number {
     return Math.sqrt(Math.max(0, this.meanSquare - getDotProduct(this.mean, this.mean)));
   }
+}
+
+export function getMedianVibrationG(frames: readonly Frame[]): number {
+  return getMedian(frames.map((frame) => frame.getVibrationG()));
 }
 
 /** The `timeMs` of the frame that contains `sampleTimeMs`. */

@@ -9,14 +9,16 @@ import {
   isRidingSpeed,
   type SpeedReading,
 } from "./fix-history";
-import { type Frame, FRAME_MS } from "./frame";
+import { type Frame, FRAME_MS, getMedianVibrationG } from "./frame";
 import {
   FIX_INTERVAL_MS,
   MIN_DATA_SHARE,
   MIN_MEDIAN_COUNT,
+  MIN_RIDING_VIBRATION_G,
   POSITION_MEDIAN_MS,
   PREVAILING_SHARE,
   QUIET_G,
+  REST_VIBRATION_SHARE,
   REST_WINDOW_MS,
   STATIONARY_SPEED_MPS,
   STEADY_G,
@@ -65,17 +67,19 @@ export function getCredibleSpeeds(speeds: SpeedReading[], isQuiet: boolean): Spe
   return isQuiet ? speeds.filter(({ isAccurate }) => isAccurate) : speeds;
 }
 
-export function isStill(window: RestWindow): boolean {
+/** `ridingFrames` are those of the ride before the trigger, when they are known. */
+export function isStill(window: RestWindow, ridingFrames: Frame[] = []): boolean {
   const accurateFixes = window.fixes.filter(isAccurateFix);
   if (arePositionsStill(accurateFixes, window)) return true;
-  if (!window.isQuiet) return false;
-
-  // Positions drift even when they claim to be accurate. The measured speed then settles it.
   const hasGoodReception = accurateFixes.length >= NOMINAL_FIX_COUNT * PREVAILING_SHARE;
-  const medianSpeedMps = getMedian(
-    window.speeds.map(({ speedMps, reportedMps }) => (reportedMps === 0 ? 0 : speedMps)),
+  if (!hasGoodReception) return window.isQuiet && isCalmer(window.frames, ridingFrames);
+
+  // Positions drift even when they claim to be accurate. The speed then settles it. A reported 0
+  // may mean "unknown", so it overrules the derived speed only with a quiet accelerometer.
+  const speedsMps = window.speeds.map(({ speedMps, reportedMps }) =>
+    window.isQuiet && reportedMps === 0 ? 0 : speedMps,
   );
-  return !hasGoodReception || medianSpeedMps < STATIONARY_SPEED_MPS;
+  return getMedian(speedsMps) < STATIONARY_SPEED_MPS && isOrientationSteady(window.frames);
 }
 
 /** Whether the phone stays tilted from `upright`, and is not merely carried through a tunnel. */
@@ -100,6 +104,12 @@ function isAccelerometerQuiet(frames: Frame[]): boolean {
     const changeG = Math.sqrt(getSquaredDistance(frame.mean, previous.mean));
     return frame.getVibrationG() < QUIET_G && changeG < QUIET_G;
   });
+}
+
+function isCalmer(frames: Frame[], ridingFrames: Frame[]): boolean {
+  if (ridingFrames.length < MIN_MEDIAN_COUNT) return true;
+  const maxVibrationG = getMedianVibrationG(ridingFrames) * REST_VIBRATION_SHARE;
+  return getMedianVibrationG(frames) < Math.max(maxVibrationG, MIN_RIDING_VIBRATION_G);
 }
 
 function isOrientationSteady(frames: Frame[]): boolean {

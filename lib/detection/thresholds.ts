@@ -58,6 +58,10 @@ export const TIP_OVER_PERSISTENCE_MS = 5_000;
 export const MAX_TIP_OVER_GAP_MS = 3_000;
 /** Hitting the ground exceeds this. Hard manoeuvres and putting a foot down stay below 2 g. */
 export const GROUND_CONTACT_G = 2.5;
+/** Less than engine braking. A rider who loses speed more slowly is not about to stop. */
+export const COASTING_MPS2 = 1;
+/** RMS of a motorcycle that bounces and scrapes after a fall. A leg that has been put down is still. */
+export const SCRAPING_G = 0.2;
 /** A slide from 250 km/h at 0.4 g is over by then, so later speed means that the ride went on. */
 export const MAX_SLIDE_MS = 20_000;
 /** An injured rider may get up and collapse again. */
@@ -71,8 +75,12 @@ export const REST_WINDOW_MS = 30_000;
 export const POSITION_MEDIAN_MS = 10_000;
 /** About two lengths of a motorcycle. */
 export const STILL_DISTANCE_M = 5;
-/** Above sensor noise and breathing (0.02 g), below riding on a smooth road (0.1 g). */
+/** Above sensor noise and breathing (0.02 g), below riding on most roads (0.1 g). */
 export const QUIET_G = 0.05;
+/** A smooth machine on new asphalt rides below QUIET_G, so rest must be below this share of it. */
+export const REST_VIBRATION_SHARE = 0.75;
+/** No ride vibrates less, and a phone at rest shows up to this much from noise and breathing. */
+export const MIN_RIDING_VIBRATION_G = 0.03;
 /** A running engine averages out within a second. Bends and braking do not. */
 export const STEADY_G = 0.1;
 /** A condition holds over a window when it holds for this share: one twitch must not undo it. */
@@ -88,6 +96,13 @@ export const ACCURACY_HISTORY_MS = 60_000;
 export const STEADY_RIDING_MS = 20_000;
 /** Half of what the slowest riding covers in STEADY_RIDING_MS, which allows for a hairpin. */
 export const STEADY_RIDING_DISTANCE_M = 40;
+
+// Restart of the app
+
+/** The motorway limit. It bounds the distance from a stored trigger, which holds no speed. */
+export const MOTORWAY_SPEED_MPS = 130 / KMH_PER_MPS;
+/** Later than this, the rider has probably restarted the app, and not the system. */
+export const MAX_RESUMED_TRIGGER_AGE_MS = 30 * 60_000;
 
 // Clock
 

@@ -1,5 +1,7 @@
 import type { Fix, LatLon } from "@/lib/geo/types";
 
+import type { Vector } from "./vector";
+
 /** Acceleration in g on the phone's axes, gravity included. */
 export interface AccelerometerSample {
   /** On the ride clock (`Clock.now`). */
@@ -22,10 +24,22 @@ export interface SuspectedCrash {
   position: MeasuredPosition;
 }
 
-/** Each method returns a crash once, at the input that confirms it. */
+/** A trigger that rest has yet to confirm. It holds no speed, so it may be stored. */
+export interface PendingTrigger {
+  triggeredAtMs: number;
+  peakG: number;
+  /** The direction of gravity before a tip-over. Null for an impact. */
+  upright: Vector | null;
+  /** `accuracyM` covers every position at which the slide can have ended. */
+  position: MeasuredPosition;
+}
+
+/** `addSample` and `addFix` return a crash once, at the input that confirms it. */
 export interface CrashDetector {
   addSample(sample: AccelerometerSample): SuspectedCrash | null;
   addFix(fix: Fix): SuspectedCrash | null;
+  /** The triggers with which a new detector can continue after a restart of the app. */
+  getPendingTriggers(): PendingTrigger[];
 }
 
 /** What the phone reports every 10 s during an incident. */
