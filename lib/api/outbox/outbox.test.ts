@@ -7,7 +7,8 @@ import { captureWarnings } from "@/test/helpers/test-services";
 import { ApiError, ConnectionError } from "../errors";
 import type { Incident } from "../types";
 import type { IncidentMessage, TripMessage } from "./messages";
-import { createOutbox, MAX_CHUNK_POINT_COUNT } from "./outbox";
+import { createOutbox } from "./outbox";
+import { MAX_CHUNK_COUNT, MAX_CHUNK_POINT_COUNT } from "./point-chunks";
 
 const TRIP_ID = "trip";
 const TRIP_END: TripMessage = {
@@ -199,4 +200,36 @@ test("delivers each point once and in order through any outages", async () => {
     }),
     { seed: 1, numRuns: 30 },
   );
+});
+
+test("thins the oldest points of a backlog beyond the limit, each chunk once", async () => {
+  const storedItems = new Map<string, string>();
+  for (let chunkIndex = 0; chunkIndex < MAX_CHUNK_COUNT; chunkIndex++) {
+    const points = Array.from({ length: MAX_CHUNK_POINT_COUNT }, (_, index) => {
+      const timeMs = (chunkIndex * MAX_CHUNK_POINT_COUNT + index) * 1000;
+      return [TEST_START_MS + timeMs, 43.7, 7.3, 4];
+    });
+    const value = { kind: "trip_points", tripId: TRIP_ID, points };
+    storedItems.set(`outbox/trip/${chunkIndex}`, JSON.stringify({ version: 1, value }));
+  }
+  const { outbox, getSentIndexes } = await createTestOutbox(storedItems);
+
+  for (let index = 0; index < 2 * MAX_CHUNK_POINT_COUNT; index++) {
+    const timeMs = TEST_START_MS + (MAX_CHUNK_COUNT * MAX_CHUNK_POINT_COUNT + index) * 1000;
+    outbox.addPoint(TRIP_ID, {
+      timeMs,
+      lat: 43.7,
+      lon: 7.3,
+      accuracyM: 4,
+      speedMps: 9,
+      headingDeg: 9,
+    });
+  }
+
+  expect(storedItems.size).toBe(MAX_CHUNK_COUNT);
+  await outbox.flush();
+  const timesMs = getSentIndexes();
+  const intervalsMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]!);
+  expect(intervalsMs.lastIndexOf(2000)).toBe(2 * MAX_CHUNK_POINT_COUNT - 1);
+  expect(new Set(intervalsMs)).toEqual(new Set([1000, 2000]));
 });

@@ -13,10 +13,8 @@ import {
   type TripMessage,
 } from "./messages";
 import { createPersistentQueue } from "./persistent-queue";
+import { limitPointChunks, MAX_CHUNK_POINT_COUNT } from "./point-chunks";
 import { createQueueWorker } from "./queue-worker";
-
-/** About 9 kB of storage. The server accepts 500 points in a request. */
-export const MAX_CHUNK_POINT_COUNT = 200;
 
 export interface OutboxState {
   hasMessages: boolean;
@@ -136,6 +134,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
       tripQueue.replace(lastEntry, { ...lastEntry.value, points });
     } else {
       tripQueue.append({ kind: "trip_points", tripId, points: [point] });
+      limitPointChunks(tripQueue, tripWorker.isSending);
     }
     tripWorker.scheduleFlush();
   }
