@@ -115,6 +115,22 @@ describe("bend warnings", () => {
     expect(app.getPhoneState().clips).toEqual(["bend_left"]);
   });
 
+  test("work off the route while no reroute arrives", async () => {
+    const road = createRoute([
+      { straightM: 1200 },
+      { arcDeg: -90, radiusM: 60 },
+      { straightM: 600 },
+    ]);
+    const app = await followRoute(TURN_ROUTE, 70);
+    app.fakeApi.setFault("GET /routes", UNAVAILABLE);
+    app.fakeApi.state.lookaheadPath = road;
+
+    rideAlong(app, road, 70);
+    await app.advanceSeconds(70);
+
+    expect(app.getPhoneState().clips).toEqual(["bend_left"]);
+  });
+
   test("request a failing look-ahead path no more than every 20 s", async () => {
     const app = await startTestRide();
     app.fakeApi.setFault("GET /lookahead-path", UNAVAILABLE);
