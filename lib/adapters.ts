@@ -28,7 +28,8 @@ export interface AccelerometerAdapter {
   stop(): Promise<void>;
 }
 
-export type SmsResult = "sent" | "failed";
+/** `unconfirmed`: Android's composer opened, and does not tell whether anyone pressed Send. */
+export type SmsResult = "sent" | "unconfirmed" | "failed";
 
 export interface SmsAdapter {
   /** Opens the system composer. */

@@ -8,6 +8,7 @@ import { StatusRow, type StatusRowProps } from "./StatusRow";
 
 const TEXT_STATES = {
   pending: { status: "Not sent yet", icon: "message-text-clock", tone: "amberDark" },
+  unconfirmed: { status: "Check Messages", icon: "message-question", tone: "amberDark" },
   sent: { status: "Text sent", icon: "message-check", tone: "greenDark" },
 } satisfies Record<string, Omit<StatusRowProps, "title">>;
 

@@ -81,7 +81,7 @@ function CloseButtons({ incident }: { incident: PhoneIncident }): ReactElement {
   const isRiding = useTripState((state) => state.trip !== null);
   const cancellationText = useAction(() => trip.sendCancellationText());
   const offersText =
-    incident.contactTexts.some(({ status }) => status === "sent") &&
+    incident.contactTexts.some(({ status }) => status !== "pending") &&
     !incident.isCancellationTextSent;
 
   return (

@@ -21,7 +21,7 @@ afterEach(() => jest.useRealTimers());
 
 test.each([
   ["sent", "sent"],
-  ["unknown", "sent"],
+  ["unknown", "unconfirmed"],
   ["cancelled", "failed"],
 ] as const)("counts the composer's %s as %s", async (result, expectedResult) => {
   jest.mocked(SMS.sendSMSAsync).mockResolvedValue({ result });
@@ -38,7 +38,7 @@ test("opens the composer only once the app is in the foreground", async () => {
   expect(SMS.sendSMSAsync).not.toHaveBeenCalled();
 
   setAppState("active");
-  expect(await result).toBe("sent");
+  expect(await result).toBe("unconfirmed");
 });
 
 test("counts a composer error as failed", async () => {

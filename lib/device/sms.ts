@@ -9,6 +9,9 @@ import { permissions } from "./permissions";
 /** Some radios report nothing while they have no service. */
 const RADIO_TIMEOUT_MS = 30_000;
 
+/** Android's composer always answers "unknown". */
+const COMPOSER_RESULTS = { sent: "sent", unknown: "unconfirmed", cancelled: "failed" } as const;
+
 function reportFailure(error: unknown): SmsResult {
   console.warn("Sending an SMS failed", error);
   return "failed";
@@ -18,9 +21,8 @@ export const sms: SmsAdapter = {
   async compose(phoneNumbers, body) {
     // Android can block a composer opened from the background, and expo-sms does not notice.
     await waitForForeground();
-    // Android's composer always answers "unknown", which counts as sent.
     return SMS.sendSMSAsync(phoneNumbers, body).then(
-      ({ result }) => (result === "cancelled" ? "failed" : "sent"),
+      ({ result }) => COMPOSER_RESULTS[result],
       reportFailure,
     );
   },

@@ -11,15 +11,18 @@ import type { IncidentManager } from "./incident/incident-manager";
 import type { ProtectionMonitor } from "./protection/protection-monitor";
 import { createRideSensors } from "./ride-sensors";
 import type { TrailRecorder } from "./trail-recorder";
+import type { TriggerStorage } from "./trigger-storage";
 import { updateTrip } from "./trip-store";
 import type { ActiveTrip } from "./types";
 
 export const SENSOR_RECOVERY_INTERVAL_MS = 30_000;
+const TRIGGER_SAVE_INTERVAL_MS = 1_000;
 
 export interface RideParts {
   incidents: IncidentManager;
   protection: ProtectionMonitor;
   trail: TrailRecorder;
+  triggers: TriggerStorage;
 }
 
 /** Feeds the sensors' output to detection, recording and guidance. */
@@ -37,17 +40,23 @@ interface Ride {
   detector: CrashDetector;
   guide: Guide | null;
   lastFixTimeMs: number | null;
-  stopRecovery: Unsubscribe;
+  timers: Unsubscribe[];
 }
 
 export function createRideEngine(context: TripContext, parts: RideParts): RideEngine {
   const { clock, outbox, store } = context;
-  const { incidents, protection, trail } = parts;
+  const { incidents, protection, trail, triggers } = parts;
   const sensors = createRideSensors(context, { onFix: handleFix, onSamples: handleSamples });
   let ride: Ride | null = null;
 
   function reportCrash(crash: SuspectedCrash | null): void {
-    if (ride && crash) incidents.reportCrash(ride.tripId, crash);
+    if (!ride || !crash) return;
+    incidents.reportCrash(ride.tripId, crash);
+    saveTriggers();
+  }
+
+  function saveTriggers(): void {
+    if (ride) triggers.save(ride.detector.getPendingTriggers());
   }
 
   function handleSamples(samples: AccelerometerSample[]): void {
@@ -82,10 +91,13 @@ export function createRideEngine(context: TripContext, parts: RideParts): RideEn
     async start(trip, routeOffsetM) {
       const startedRide: Ride = {
         tripId: trip.id,
-        detector: createCrashDetector(),
+        detector: createCrashDetector(triggers.getTriggers()),
         guide: null,
         lastFixTimeMs: null,
-        stopRecovery: scheduleInterval(clock, recoverSensors, SENSOR_RECOVERY_INTERVAL_MS),
+        timers: [
+          scheduleInterval(clock, recoverSensors, SENSOR_RECOVERY_INTERVAL_MS),
+          scheduleInterval(clock, saveTriggers, TRIGGER_SAVE_INTERVAL_MS),
+        ],
       };
       ride = startedRide;
       protection.startRide();
@@ -96,7 +108,7 @@ export function createRideEngine(context: TripContext, parts: RideParts): RideEn
       await sensors.startAccelerometer();
     },
     async stop() {
-      ride?.stopRecovery();
+      ride?.timers.forEach((cancelTimer) => cancelTimer());
       ride = null;
       protection.stopRide();
       await sensors.stop();

@@ -17,6 +17,7 @@ import { createRideEngine } from "./ride-engine";
 import { createServerLink } from "./server-link";
 import { createTripSharing } from "./sharing/trip-sharing";
 import { createTrailRecorder } from "./trail-recorder";
+import { createTriggerStorage } from "./trigger-storage";
 import { createTripLifecycle } from "./trip-lifecycle";
 import { createTripStorage } from "./trip-storage";
 import { createTripStore, IDLE_GUIDANCE, updateTrip } from "./trip-store";
@@ -68,8 +69,10 @@ export function createTripController(options: TripControllerOptions): ManagedTri
   const incidents = createIncidentManager(context);
   const protection = createProtectionMonitor(context);
   const trail = createTrailRecorder(adapters.storage);
-  const engine = createRideEngine(context, { incidents, protection, trail });
-  const lifecycle = createTripLifecycle(context, { incidents, protection, trail, engine }, () =>
+  const triggers = createTriggerStorage(adapters.storage);
+  const parts = { incidents, protection, trail, triggers };
+  const engine = createRideEngine(context, parts);
+  const lifecycle = createTripLifecycle(context, { ...parts, engine }, () =>
     ensureRideSession(api, credentials, clock),
   );
   const { failInterruptedMessages, ...sharing } = createTripSharing(context);
@@ -123,7 +126,14 @@ export function createTripController(options: TripControllerOptions): ManagedTri
 
   async function restore(): Promise<void> {
     subscriptions.push(...watchState());
-    const [storedTrip] = await Promise.all([tripStorage.read(), outbox.restore(), trail.restore()]);
+    const [storedTrip, summary] = await Promise.all([
+      tripStorage.read(),
+      tripStorage.readSummary(),
+      outbox.restore(),
+      trail.restore(),
+      triggers.restore(),
+    ]);
+    if (!storedTrip) store.setState({ summary });
     await incidents.restore();
     const resumption = lifecycle.resumeTrip(storedTrip);
     failInterruptedMessages();

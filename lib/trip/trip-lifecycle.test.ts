@@ -80,10 +80,11 @@ describe("ending", () => {
     expect(app.getState().summary?.wasAlwaysProtected).toBe(false);
   });
 
-  test("leaves no position in storage once all is sent", async () => {
+  test("leaves no position in storage once all is sent and the summary is dismissed", async () => {
     const app = await startTestRide();
 
     await app.trip.endTrip();
+    app.trip.dismissSummary();
     await app.advanceSeconds(0);
 
     expect([...app.storedItems.keys()].sort()).toEqual(["owner", "queries"]);
@@ -159,5 +160,39 @@ describe("after the app is killed", () => {
     const { trip, summary } = app.getState();
     expect(trip).toBeNull();
     expect(summary!.endedAtMs - summary!.startedAtMs).toBeLessThanOrEqual(2_000);
+  });
+});
+
+describe("the summary after a restart", () => {
+  async function endTestRide() {
+    const app = await startTestRide();
+    await app.trip.endTrip();
+    return app;
+  }
+
+  test("is shown again", async () => {
+    const app = await endTestRide();
+    const { summary } = app.getState();
+
+    await app.restart();
+
+    expect(app.getState().summary).toEqual(summary);
+  });
+
+  test("is gone once dismissed", async () => {
+    const app = await endTestRide();
+    app.trip.dismissSummary();
+
+    await app.restart();
+
+    expect(app.getState().summary).toBeNull();
+  });
+
+  test("is gone after 24 h", async () => {
+    const app = await endTestRide();
+
+    await app.restart(25 * 3_600);
+
+    expect(app.getState().summary).toBeNull();
   });
 });

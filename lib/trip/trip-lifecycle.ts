@@ -21,7 +21,7 @@ export interface TripLifecycle {
 
 export function createTripLifecycle(
   context: TripContext,
-  { incidents, protection, trail, engine }: RideParts & { engine: RideEngine },
+  { incidents, protection, trail, triggers, engine }: RideParts & { engine: RideEngine },
   ensureSession: () => Promise<void>,
 ): TripLifecycle {
   const { adapters, clock, outbox, store } = context;
@@ -61,6 +61,7 @@ export function createTripLifecycle(
     outbox.addTripMessage({ kind: "trip_update", tripId: trip.id, body });
     wasInterrupted = false;
     trail.clear();
+    triggers.save([]);
     store.setState({ trip, guidance: IDLE_GUIDANCE, summary: null });
     await engine.start(trip, 0);
   }
@@ -87,6 +88,7 @@ export function createTripLifecycle(
       },
     });
     trail.clear();
+    triggers.save([]);
     void runSafely("Stopping speech", () => adapters.audio.stopSpeaking());
     await engine.stop();
   }

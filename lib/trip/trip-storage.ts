@@ -3,13 +3,16 @@ import { z } from "zod";
 import type { Unsubscribe } from "@/lib/adapters";
 import { measuredPositionSchema } from "@/lib/api/outbox/messages";
 import { contactSchema, routeModeSchema, routeSchema } from "@/lib/api/stored-schemas";
+import { decodePolyline, encodePolyline } from "@/lib/geo/polyline";
 import { createStoredValue } from "@/lib/storage/stored-value";
 
 import type { TripContext } from "./context";
-import type { ActiveTrip, TripPlan, TripState } from "./types";
+import type { ActiveTrip, TripPlan, TripState, TripSummary } from "./types";
 
 /** How old a resumed ride's progress can be. */
 const CHECKPOINT_INTERVAL_MS = 5_000;
+/** The link of an arrival message expires 24 h after the trip's end. */
+const MAX_SUMMARY_AGE_MS = 24 * 3_600_000;
 
 const planSchema: z.ZodType<TripPlan> = z.object({
   mode: routeModeSchema,
@@ -36,15 +39,30 @@ const checkpointSchema = z.object({
   routeOffsetM: z.number(),
 });
 
+const summarySchema = checkpointSchema
+  .pick({ startedAtMs: true, shareUrl: true, shareMessages: true })
+  .extend({
+    tripId: z.string(),
+    endedAtMs: z.number(),
+    distanceM: z.number(),
+    /** An encoded polyline. */
+    trail: z.string(),
+    plan: planSchema.nullable(),
+    hasArrived: z.boolean(),
+    wasAlwaysProtected: z.boolean(),
+  });
+
 type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export interface StoredTrip extends Pick<Checkpoint, "savedAtMs" | "position" | "routeOffsetM"> {
   trip: ActiveTrip;
 }
 
-/** Mirrors the active trip to storage. The plan is large and rarely changes, so it has its own row. */
+/** Mirrors the trip and its summary. The plan is large and rarely changes, so it has its own row. */
 export interface TripStorage {
   read(): Promise<StoredTrip | null>;
+  /** The summary that the rider has not yet dismissed. */
+  readSummary(): Promise<TripSummary | null>;
   /** Stores each later change of the trip until the returned function is called. */
   watchStore(): Unsubscribe;
 }
@@ -57,7 +75,13 @@ function hasTripChanged(trip: ActiveTrip, previous: ActiveTrip | null): boolean 
 export function createTripStorage({ adapters, clock, store }: TripContext): TripStorage {
   const storedCheckpoint = createStoredValue(adapters.storage, "trip", checkpointSchema);
   const storedPlan = createStoredValue(adapters.storage, "trip-plan", planSchema.nullable());
+  const storedSummary = createStoredValue(adapters.storage, "trip-summary", summarySchema);
   let savedAtMs = 0;
+
+  function storeSummary(summary: TripSummary | null): Promise<void> {
+    if (!summary) return storedSummary.remove();
+    return storedSummary.write({ ...summary, trail: encodePolyline(summary.trail) });
+  }
 
   function writeCheckpoint(trip: ActiveTrip, { position, guidance }: TripState): void {
     savedAtMs = clock.now();
@@ -68,7 +92,8 @@ export function createTripStorage({ adapters, clock, store }: TripContext): Trip
   }
 
   function storeChange(state: TripState, previous: TripState): void {
-    const { trip } = state;
+    const { trip, summary } = state;
+    if (summary !== previous.summary) void storeSummary(summary);
     if (!trip) {
       if (previous.trip) void Promise.all([storedCheckpoint.remove(), storedPlan.remove()]);
       return;
@@ -84,6 +109,14 @@ export function createTripStorage({ adapters, clock, store }: TripContext): Trip
       if (!checkpoint) return null;
       const { savedAtMs, position, routeOffsetM, ...trip } = checkpoint;
       return { trip: { ...trip, plan, distanceM: 0 }, savedAtMs, position, routeOffsetM };
+    },
+    async readSummary() {
+      const summary = await storedSummary.read();
+      if (summary && clock.now() - summary.endedAtMs <= MAX_SUMMARY_AGE_MS) {
+        return { ...summary, trail: decodePolyline(summary.trail) };
+      }
+      void storedSummary.remove();
+      return null;
     },
     watchStore: () => store.subscribe(storeChange),
   };

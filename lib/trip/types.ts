@@ -68,6 +68,12 @@ export interface Guidance {
   bendWarning: BendWarning | null;
 }
 
+/** An emergency text. `pending` is retried. `unconfirmed` was handed to Android's composer. */
+export interface ContactText {
+  contact: Contact;
+  status: "pending" | "unconfirmed" | "sent";
+}
+
 export interface PhoneIncident {
   id: string;
   tripId: string;
@@ -82,8 +88,7 @@ export interface PhoneIncident {
   /** Whether the server has acknowledged the incident. */
   isDelivered: boolean;
   calls: CallAttempt[];
-  /** Emergency texts. `pending` is retried until it is sent. */
-  contactTexts: { contact: Contact; status: "pending" | "sent" }[];
+  contactTexts: ContactText[];
   /** This phone cannot text by itself: someone must press Send in the composer. */
   needsComposer: boolean;
   /** The rider cancelled or rode away, but the server has not yet acknowledged it. */

@@ -166,3 +166,32 @@ test("rejects when the cancellation text fails", async () => {
 
   await expect(app.trip.sendCancellationText()).rejects.toThrow("wasn't sent");
 });
+
+describe("a composer that does not report its result", () => {
+  async function openComposer() {
+    const app = await crashOffline({
+      settings: { ...WITHOUT_SILENT_TEXTS, smsResult: "unconfirmed" },
+    });
+    await app.advanceSeconds(61);
+    return app;
+  }
+
+  test("leaves the emergency texts unconfirmed", async () => {
+    const app = await openComposer();
+
+    expect(app.getState().incident?.contactTexts).toMatchObject([
+      { status: "unconfirmed" },
+      { status: "unconfirmed" },
+    ]);
+  });
+
+  test("offers the cancellation text, and does not count it as sent", async () => {
+    const app = await openComposer();
+    await app.trip.cancelIncident();
+
+    await app.trip.sendCancellationText();
+
+    expect(app.getPhoneState().textMessages).toHaveLength(2);
+    expect(app.getState().incident?.isCancellationTextSent).toBe(false);
+  });
+});

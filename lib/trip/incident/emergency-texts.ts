@@ -1,4 +1,4 @@
-import type { Unsubscribe } from "@/lib/adapters";
+import type { SmsResult, Unsubscribe } from "@/lib/adapters";
 import { ActionError } from "@/lib/api/errors";
 import type { Contact } from "@/lib/api/types";
 import { runSafely } from "@/lib/run-safely";
@@ -6,8 +6,8 @@ import { withTimeout } from "@/lib/timing";
 
 import type { TripContext } from "../context";
 import { formatCancellationText, formatEmergencyText } from "../text-messages";
-import type { PhoneIncident } from "../types";
-import { getTextDeadlineMs, needsHelp } from "./incident-state";
+import type { ContactText, PhoneIncident } from "../types";
+import { getTextDeadlineMs, getTextedContacts, needsHelp } from "./incident-state";
 
 export const SILENT_RETRY_MS = 10_000;
 /** Longer, because the composer covers the screen and its "Call 112" button. */
@@ -19,6 +19,11 @@ export interface EmergencyTexts {
   update(): void;
   sendCancellation(): Promise<void>;
   stop(): void;
+}
+
+function toContactTexts(contacts: Contact[], result: SmsResult | undefined): ContactText[] {
+  if (!result || result === "failed") return [];
+  return contacts.map((contact) => ({ contact, status: result }));
 }
 
 /** Texts every contact, whatever their sharing toggle, and retries each text until it is sent. */
@@ -33,40 +38,43 @@ export function createEmergencyTexts(
   let isSending = false;
   let retryAtMs = 0;
 
-  function getContacts(textStatus: "pending" | "sent"): Contact[] {
+  function getPendingContacts(): Contact[] {
     const texts = getIncident()?.contactTexts ?? [];
-    return texts.filter(({ status }) => status === textStatus).map(({ contact }) => contact);
+    return texts.filter(({ status }) => status === "pending").map(({ contact }) => contact);
   }
 
   async function canSendSilently(): Promise<boolean> {
     return (await runSafely("Checking silent texts", () => sms.canSendSilently())) ?? false;
   }
 
-  async function sendSilently(contact: Contact, body: string): Promise<Contact[]> {
+  async function sendSilently(contact: Contact, body: string): Promise<ContactText[]> {
     const result = await runSafely("Sending a text", () =>
       withTimeout(clock, sms.sendSilently(contact.phone_e164, body), SILENT_SEND_TIMEOUT_MS),
     );
-    return result === "sent" ? [contact] : [];
+    return toContactTexts([contact], result);
   }
 
-  async function composeText(contacts: Contact[], body: string): Promise<Contact[]> {
+  async function composeText(contacts: Contact[], body: string): Promise<ContactText[]> {
     const phoneNumbers = contacts.map(({ phone_e164 }) => phone_e164);
     const result = await runSafely("Composing a text", () => sms.compose(phoneNumbers, body));
-    return result === "sent" ? contacts : [];
+    return toContactTexts(contacts, result);
   }
 
-  /** Starts the sends. Each promise resolves with the contacts that it reached. */
-  function sendText(contacts: Contact[], body: string, isSilent: boolean): Promise<Contact[]>[] {
+  /** Starts the sends. Each promise resolves with its texts that did not fail. */
+  function sendText(
+    contacts: Contact[],
+    body: string,
+    isSilent: boolean,
+  ): Promise<ContactText[]>[] {
     if (isSilent) return contacts.map((contact) => sendSilently(contact, body));
     return contacts.length > 0 ? [composeText(contacts, body)] : [];
   }
 
-  function markSent(contacts: Contact[]): void {
+  function saveTexts(texts: ContactText[]): void {
     const otherTexts = (getIncident()?.contactTexts ?? []).filter(({ contact }) =>
-      contacts.every(({ id }) => id !== contact.id),
+      texts.every((text) => text.contact.id !== contact.id),
     );
-    const sentTexts = contacts.map((contact) => ({ contact, status: "sent" as const }));
-    updateIncident({ contactTexts: [...sentTexts, ...otherTexts] });
+    updateIncident({ contactTexts: [...texts, ...otherTexts] });
   }
 
   async function sendPendingTexts(): Promise<void> {
@@ -78,15 +86,15 @@ export function createEmergencyTexts(
       : context.getContacts().map((contact) => ({ contact, status: "pending" as const }));
     updateIncident({ contactTexts, needsComposer: !isSilent });
     const body = formatEmergencyText(context.getRider()?.display_name, incident);
-    const sends = sendText(getContacts("pending"), body, isSilent);
-    await Promise.all(sends.map((send) => send.then(markSent)));
+    const sends = sendText(getPendingContacts(), body, isSilent);
+    await Promise.all(sends.map((send) => send.then(saveTexts)));
     retryAtMs = clock.now() + (isSilent ? SILENT_RETRY_MS : COMPOSER_RETRY_MS);
   }
 
   function getDueAtMs(): number | null {
     const incident = getIncident();
     if (!incident || !needsHelp(incident)) return null;
-    if (incident.contactTexts.length > 0) return getContacts("pending").length ? retryAtMs : null;
+    if (incident.contactTexts.length > 0) return getPendingContacts().length ? retryAtMs : null;
     const deadlineMs = getTextDeadlineMs(incident);
     return deadlineMs === null ? null : Math.max(deadlineMs, retryAtMs);
   }
@@ -114,14 +122,15 @@ export function createEmergencyTexts(
     update,
     stop,
     async sendCancellation() {
-      const contacts = getContacts("sent");
+      const incident = getIncident();
+      const contacts = incident ? getTextedContacts(incident) : [];
       if (contacts.length === 0) return;
       const body = formatCancellationText(context.getRider()?.display_name);
-      const reachedContacts = await Promise.all(sendText(contacts, body, await canSendSilently()));
-      if (reachedContacts.flat().length < contacts.length) {
+      const texts = (await Promise.all(sendText(contacts, body, await canSendSilently()))).flat();
+      if (texts.length < contacts.length) {
         throw new ActionError("The text wasn't sent. Try again, or call your contacts.");
       }
-      updateIncident({ isCancellationTextSent: true });
+      updateIncident({ isCancellationTextSent: texts.every(({ status }) => status === "sent") });
     },
   };
 }

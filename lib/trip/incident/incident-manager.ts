@@ -22,7 +22,7 @@ export interface IncidentManager {
   getCurrent(): RunningIncident | null;
   /** Needs every fix of the ride: a report looks back to before the detection. */
   addFix(fix: Fix): void;
-  /** Starts a countdown, unless an incident is already unresolved. */
+  /** Starts a countdown. While an incident is unresolved, the crash waits for its outcome. */
   reportCrash(tripId: string, crash: SuspectedCrash): void;
   /** Takes an event or an answer, which may concern an earlier incident. Undefined is a refusal. */
   applyServerIncident(incident: Incident | undefined): void;
@@ -38,12 +38,14 @@ export function createIncidentManager(context: TripContext): IncidentManager {
   const movementMonitor = createMovementMonitor();
   const knownDispatchIds = new Set<string>();
   let current: RunningIncident | null = null;
+  let deferredCrash: { tripId: string; crash: SuspectedCrash } | null = null;
 
   function stop(): void {
     const { incident } = store.getState();
     if (incident?.status === "rescue_sent") knownDispatchIds.add(incident.id);
     current?.stop();
     current = null;
+    deferredCrash = null;
   }
 
   function queueCreation({ id, tripId, position, peakG, detectedAtMs }: PhoneIncident): void {
@@ -57,12 +59,35 @@ export function createIncidentManager(context: TripContext): IncidentManager {
     return isUnresolved(status) && !isDelivered && !isQueued;
   }
 
+  function reportCrash(tripId: string, crash: SuspectedCrash): void {
+    if (hasUnresolvedIncident(store.getState())) {
+      deferredCrash = { tripId, crash };
+      return;
+    }
+    stop();
+    const incident = createPhoneIncident(adapters.random.createUuid(), tripId, crash, clock.now());
+    queueCreation(incident);
+    current = runIncident(context, incident, movementMonitor);
+  }
+
+  /** The distance between two crashes cancels the first incident as movement. */
+  function reportDeferredCrash(): void {
+    if (!deferredCrash || hasUnresolvedIncident(store.getState())) return;
+    const { tripId, crash } = deferredCrash;
+    deferredCrash = null;
+    const isCancelledByMovement = store.getState().incident?.status === "cancelled_movement";
+    const isRiding = movementMonitor.getReport(clock.now())?.isRiding;
+    if (isCancelledByMovement && !isRiding) reportCrash(tripId, crash);
+  }
+
   return {
     stop,
+    reportCrash,
     getCurrent: () => current,
     addFix(fix) {
       movementMonitor.addFix(fix);
       current?.checkRiding();
+      reportDeferredCrash();
     },
     async restore() {
       const incident = await storedIncident.read();
@@ -71,18 +96,6 @@ export function createIncidentManager(context: TripContext): IncidentManager {
       // The killed process's notification is still on the lock screen.
       void runSafely("Dismissing the alarm", () => adapters.notifications.dismissAlarm());
       current = runIncident(context, expireCountdown(incident, clock.now()), movementMonitor);
-    },
-    reportCrash(tripId, crash) {
-      if (hasUnresolvedIncident(store.getState())) return;
-      stop();
-      const incident = createPhoneIncident(
-        adapters.random.createUuid(),
-        tripId,
-        crash,
-        clock.now(),
-      );
-      queueCreation(incident);
-      current = runIncident(context, incident, movementMonitor);
     },
     applyServerIncident(incident) {
       current?.applyServerIncident(incident);

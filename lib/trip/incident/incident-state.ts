@@ -1,6 +1,6 @@
 /** Pure rules for the phone's view of an incident. */
 import type { IncidentMessage } from "@/lib/api/outbox/messages";
-import type { Incident, IncidentStatus } from "@/lib/api/types";
+import type { Contact, Incident, IncidentStatus } from "@/lib/api/types";
 import type { SuspectedCrash } from "@/lib/detection/types";
 import { isCovered } from "@/lib/geo/coverage";
 
@@ -23,6 +23,11 @@ export function needsHelp({ status, hasRiderCancelled }: PhoneIncident): boolean
   return (
     status === "open" || status === "calling" || (status === "rescue_sent" && !hasRiderCancelled)
   );
+}
+
+/** The contacts who have, or may have, received the emergency text. */
+export function getTextedContacts({ contactTexts }: PhoneIncident): Contact[] {
+  return contactTexts.filter(({ status }) => status !== "pending").map(({ contact }) => contact);
 }
 
 export function createPhoneIncident(

@@ -19,7 +19,9 @@ const phoneIncidentSchema: z.ZodType<PhoneIncident> = z.object({
   deadlineMs: z.number(),
   isDelivered: z.boolean(),
   calls: z.array(callAttemptSchema),
-  contactTexts: z.array(z.object({ contact: contactSchema, status: z.enum(["pending", "sent"]) })),
+  contactTexts: z.array(
+    z.object({ contact: contactSchema, status: z.enum(["pending", "unconfirmed", "sent"]) }),
+  ),
   needsComposer: z.boolean(),
   isCancelPending: z.boolean(),
   hasRiderCancelled: z.boolean(),

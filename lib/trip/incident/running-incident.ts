@@ -57,7 +57,7 @@ export function runIncident(
     const previous = incident;
     const next = { ...previous, ...changes };
     if (!needsHelp(next)) {
-      next.contactTexts = next.contactTexts.filter(({ status }) => status === "sent");
+      next.contactTexts = next.contactTexts.filter(({ status }) => status !== "pending");
     }
     if (isStopped || JSON.stringify(next) === JSON.stringify(previous)) return;
     incident = next;

@@ -84,7 +84,9 @@ export function createTripSharing(context: TripContext): TripSharing {
     const result = await runSafely("Composing a text", () =>
       adapters.sms.compose(phoneNumbers, body),
     );
-    saveMessages(trip.id, messages, result ?? "failed");
+    // The rider operated this composer, and so knows whether an unconfirmed message was sent.
+    const isSent = result === "sent" || result === "unconfirmed";
+    saveMessages(trip.id, messages, isSent ? "sent" : "failed");
   }
 
   return {
