@@ -19,14 +19,11 @@ async function listenOnFreePort(listener?: RequestListener) {
 
 /** A development bundle, because React reports its warnings only there. */
 function exportDevEntry() {
-  execFileSync(
-    "npx",
-    ["expo", "export", "-p", "web", "--dev", "--output-dir", WEB_DIRECTORY, "dev"],
-    {
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-      stdio: ["ignore", "ignore", "inherit"],
-    },
-  );
+  const options = ["--platform=web", "--dev", "--no-minify", `--output-dir=${WEB_DIRECTORY}`];
+  execFileSync("npx", ["expo", "export", ...options, "dev"], {
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: ["ignore", "ignore", "inherit"],
+  });
 }
 
 /**
