@@ -162,6 +162,16 @@ def test_revoked_session_cannot_emit(connect, rider):
     assert phone.emit("incident:create", build_incident_body(id=str(uuid4())))["status"] == 401
 
 
+def test_revoked_session_cannot_upload_points(connect, rider, shared_trip):
+    token = create_token(rider)
+    phone = connect({"token": token})
+    revoke_session(token)
+
+    ack = phone.emit("trip:position", {"trip_id": str(shared_trip.id), "points": []})
+
+    assert ack["status"] == 401
+
+
 def test_revoked_link_stops_receiving(connect, rider, shared_trip):
     share_token = shared_trip.share_token
     contact = connect({"share_token": share_token})
