@@ -1,43 +1,25 @@
-import type { CountryCode } from "libphonenumber-js";
+import { type CountryCode, getCountryCallingCode } from "libphonenumber-js";
 
-/** The covered countries and their neighbours. Hermes has no `Intl.DisplayNames`. */
-const COUNTRY_NAMES: Partial<Record<CountryCode, string>> = {
-  AD: "Andorra",
-  AT: "Austria",
-  BE: "Belgium",
-  HR: "Croatia",
-  CZ: "Czechia",
-  DK: "Denmark",
-  FR: "France",
-  GF: "French Guiana",
-  DE: "Germany",
-  GP: "Guadeloupe",
-  HU: "Hungary",
-  IE: "Ireland",
-  IT: "Italy",
-  LI: "Liechtenstein",
-  LU: "Luxembourg",
-  MQ: "Martinique",
-  YT: "Mayotte",
-  MC: "Monaco",
-  NL: "Netherlands",
-  PL: "Poland",
-  PT: "Portugal",
-  RE: "Réunion",
-  SK: "Slovakia",
-  SI: "Slovenia",
-  ES: "Spain",
-  CH: "Switzerland",
-  GB: "United Kingdom",
-};
+// The English names of the Unicode CLDR, in alphabetical order. Hermes has no `Intl.DisplayNames`.
+import COUNTRY_NAMES from "./country-names.json";
+import { normalizeSearchText } from "./search-text";
 
-/** Returns the ISO code itself for a country outside the list. */
+const COUNTRIES = Object.keys(COUNTRY_NAMES) as CountryCode[];
+
 export function getCountryName(country: CountryCode): string {
-  return COUNTRY_NAMES[country] ?? country;
+  return COUNTRY_NAMES[country];
 }
 
-/** Returns `selected`, then the listed countries in alphabetical order. */
-export function getCountryOptions(selected: CountryCode): CountryCode[] {
-  const listed = Object.keys(COUNTRY_NAMES) as CountryCode[];
-  return [selected, ...listed.filter((country) => country !== selected)];
+export function formatCallingCode(country: CountryCode): string {
+  return `+${getCountryCallingCode(country)}`;
+}
+
+/** Returns the countries whose name or calling code contains `query`, with `selected` first. */
+export function searchCountries(query: string, selected: CountryCode): CountryCode[] {
+  const normalizedQuery = normalizeSearchText(query);
+  return [selected, ...COUNTRIES.filter((country) => country !== selected)].filter((country) =>
+    normalizeSearchText(`${getCountryName(country)} ${formatCallingCode(country)}`).includes(
+      normalizedQuery,
+    ),
+  );
 }

@@ -1,9 +1,8 @@
-import { getCountryCallingCode } from "libphonenumber-js";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import MaskInput from "react-native-mask-input";
 
-import { getCountryName, getCountryOptions } from "@/lib/countries";
+import { formatCallingCode, getCountryName } from "@/lib/countries";
 import {
   changeCountry,
   getPhoneMask,
@@ -13,10 +12,9 @@ import {
 } from "@/lib/phone-number";
 import { colors, spacing } from "@/lib/theme";
 
+import { CountrySheet } from "./CountrySheet";
 import { Field, type FieldProps } from "./Field";
 import { Icon } from "./Icon";
-import { OptionRow } from "./OptionRow";
-import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -48,7 +46,7 @@ export function PhoneField({ value, onChange, ...fieldProps }: PhoneFieldProps):
           >
             <Text variant="bodyStrong">{country}</Text>
             {!isInternational(value.text) && (
-              <Text color="textMuted">{`+${getCountryCallingCode(country)}`}</Text>
+              <Text color="textMuted">{formatCallingCode(country)}</Text>
             )}
             <Icon name="chevron-down" size={18} color={colors.textMuted} />
           </Touchable>
@@ -63,24 +61,13 @@ export function PhoneField({ value, onChange, ...fieldProps }: PhoneFieldProps):
         )}
         {...fieldProps}
       />
-      <Sheet
-        isOpen={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
-        title="Country"
-        description="For any other country, start the number with + and its code."
-      >
-        <View role="radiogroup" aria-label="Country" style={styles.options}>
-          {getCountryOptions(country).map((option) => (
-            <OptionRow
-              key={option}
-              title={getCountryName(option)}
-              value={`+${getCountryCallingCode(option)}`}
-              isSelected={option === country}
-              onPress={() => selectCountry(option)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {isPickerOpen && (
+        <CountrySheet
+          selected={country}
+          onSelect={selectCountry}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -93,5 +80,4 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: 44,
   },
-  options: { marginHorizontal: -spacing.lg },
 });

@@ -60,12 +60,9 @@ export function GuidanceBanner({ plan }: { plan: TripPlan }): ReactElement {
           destinationName={destinationName}
         />
       </Touchable>
-      <StepListSheet
-        isOpen={isListOpen}
-        plan={plan}
-        progress={progress}
-        onClose={() => setIsListOpen(false)}
-      />
+      {isListOpen && (
+        <StepListSheet plan={plan} progress={progress} onClose={() => setIsListOpen(false)} />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconTile } from "@/components/ui/IconTile";
-import { Sheet } from "@/components/ui/Sheet";
+import { ListSheet } from "@/components/ui/ListSheet";
 import { Text } from "@/components/ui/Text";
 import { formatDistance } from "@/lib/format";
 import { getInstructionText } from "@/lib/navigation/instructions";
@@ -14,35 +14,27 @@ import { getManeuverIcon } from "./maneuvers";
 import { SheetCloseButton } from "./SheetCloseButton";
 
 interface StepListSheetProps {
-  isOpen: boolean;
   plan: TripPlan;
   progress: RouteProgress;
   onClose: () => void;
 }
 
-export function StepListSheet({ isOpen, onClose, ...props }: StepListSheetProps): ReactElement {
-  return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      kicker="Directions"
-      title={props.plan.destination.name}
-      action={<SheetCloseButton label="Close directions" onPress={onClose} />}
-    >
-      <StepList {...props} />
-    </Sheet>
-  );
-}
-
 /** The steps ahead, each with its distance from the rider. */
-function StepList({ plan, progress }: Pick<StepListSheetProps, "plan" | "progress">): ReactElement {
+export function StepListSheet({ plan, progress, onClose }: StepListSheetProps): ReactElement {
   return (
-    <View role="list" style={styles.list}>
-      {plan.route.steps.slice(progress.nextStepIndex).map((step, index) => (
-        <View key={progress.nextStepIndex + index} accessible role="listitem" style={styles.row}>
+    <ListSheet
+      kicker="Directions"
+      title={plan.destination.name}
+      action={<SheetCloseButton label="Close directions" onPress={onClose} />}
+      onClose={onClose}
+      listRole="list"
+      items={[...plan.route.steps.entries()].slice(progress.nextStepIndex)}
+      getKey={([stepIndex]) => String(stepIndex)}
+      renderRow={([stepIndex, step]) => (
+        <View accessible role="listitem" style={styles.row}>
           <IconTile
             icon={getManeuverIcon(step)}
-            tone={index === 0 ? "navySolid" : "neutral"}
+            tone={stepIndex === progress.nextStepIndex ? "navySolid" : "neutral"}
             size={sizes.control}
           />
           <View style={styles.labels}>
@@ -50,13 +42,18 @@ function StepList({ plan, progress }: Pick<StepListSheetProps, "plan" | "progres
             <Text color="textBody">{getInstructionText(step)}</Text>
           </View>
         </View>
-      ))}
-    </View>
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.lg },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   labels: { flex: 1 },
 });

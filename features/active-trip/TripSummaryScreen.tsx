@@ -10,7 +10,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Figure, FigureRow } from "@/components/ui/Figure";
 import { Heading } from "@/components/ui/Heading";
 import { HeroPanel } from "@/components/ui/HeroPanel";
-import { SheetBackground, SheetHandle } from "@/components/ui/Sheet";
+import { SheetBackground, SheetHandle } from "@/components/ui/SheetModal";
 import { useBackButton } from "@/components/ui/use-back-button";
 import { useIsCompact } from "@/components/ui/use-is-compact";
 import { useScreenPadding } from "@/components/ui/use-screen-padding";

@@ -45,6 +45,7 @@ describe("a new contact", () => {
   test("takes a national number of a chosen country", async () => {
     const { fakeApi } = await fillNewContact("079 123 45 67");
     await pressButton("Country, France");
+    await enterText("Search by name or code", "swi");
     await pressControl("radio", "Switzerland, +41");
 
     await pressButton("Save contact");

@@ -33,6 +33,11 @@ const CREDITS = {
       url: "https://project-osrm.org",
     },
     {
+      title: "Unicode CLDR",
+      detail: "Country names. Unicode License v3.",
+      url: "https://cldr.unicode.org",
+    },
+    {
       title: "Inter",
       detail: "Typeface. SIL Open Font License 1.1.",
       url: "https://rsms.me/inter",

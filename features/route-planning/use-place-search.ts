@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 
 import { getData } from "@/lib/api/client";
 import type { Place } from "@/lib/api/types";
+import { normalizeSearchText } from "@/lib/search-text";
 import { useServices } from "@/lib/services-context";
 
 import { getPlaceId } from "./use-planning-preferences";
@@ -41,7 +42,7 @@ export function usePlaceSearch(text: string, recentPlaces: Place[]): PlaceSearch
       .getQueriesData<Place[]>({ queryKey: [PLACES_QUERY_KEY] })
       .flatMap(([, places]) => places ?? []);
     const matches = [...recentPlaces, ...cachedPlaces].filter((place) =>
-      normalizeName(place.name).includes(normalizeName(searchText)),
+      normalizeSearchText(place.name).includes(normalizeSearchText(searchText)),
     );
     return [...new Map(matches.map((place) => [getPlaceId(place), place])).values()];
   }
@@ -52,15 +53,6 @@ export function usePlaceSearch(text: string, recentPlaces: Place[]): PlaceSearch
     isSearching: query.isFetching || searchText !== text,
     retry: () => void query.refetch(),
   };
-}
-
-/** Ignores case, accents and hyphens, as the server's search does. */
-function normalizeName(name: string): string {
-  return name
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/-/g, " ")
-    .toLowerCase();
 }
 
 function useDebouncedValue(value: string, delayMs: number): string {
