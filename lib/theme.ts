@@ -49,7 +49,6 @@ export const tones = {
   amber: { foreground: colors.amberText, background: "#FEF3C7" },
   red: { foreground: colors.redDark, background: "#FEE2E2" },
   neutralDark: { foreground: colors.textOnDark, background: colors.navyLight },
-  blueDark: { foreground: "#9CC2FF", background: "#172B54" },
   greenDark: { foreground: colors.greenOnDark, background: "#12352B" },
   amberDark: { foreground: "#FCD34D", background: "#3D2F12" },
   redDark: { foreground: "#FCA5A5", background: "#451A20" },
@@ -136,6 +135,9 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The limit of system text scaling on the riding and countdown screens. */
+export const MAX_RIDING_FONT_SCALE = 1.2;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 

@@ -8,6 +8,8 @@ import { Text } from "./Text";
 
 const CELL = { count: 10, width: 6, height: 12, gap: 2, slant: 3 };
 const METER_WIDTH = CELL.count * (CELL.width + CELL.gap) - CELL.gap + CELL.slant;
+/** A wider meter would squeeze the title beside it. */
+const MAX_FONT_SCALE = 1.2;
 
 interface BendMeterProps {
   /** From 0 to 100. */
@@ -20,10 +22,18 @@ export function BendMeter({ score, isOnDark = false }: BendMeterProps): ReactEle
   return (
     <View accessible role="img" aria-label={`Bend score ${score} out of 100`} style={styles.meter}>
       <View style={styles.header}>
-        <Text variant="kicker" color={isOnDark ? "textMutedOnDark" : "textMuted"}>
+        <Text
+          variant="kicker"
+          color={isOnDark ? "textMutedOnDark" : "textMuted"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           Bends
         </Text>
-        <Text variant="cardTitle" color={isOnDark ? "textOnDark" : "text"}>
+        <Text
+          variant="cardTitle"
+          color={isOnDark ? "textOnDark" : "text"}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {score}
         </Text>
       </View>

@@ -3,9 +3,10 @@ import { useEffect, type ReactElement } from "react";
 import { MapScreen } from "@/components/map/MapScreen";
 import { useFollowCamera } from "@/components/map/use-follow-camera";
 import { IconButton } from "@/components/ui/IconButton";
+import { MaxFontScaleContext } from "@/components/ui/Text";
 import { useScreenPadding } from "@/components/ui/use-screen-padding";
 import { useServices, useTripState } from "@/lib/services-context";
-import { colors, sizes } from "@/lib/theme";
+import { colors, MAX_RIDING_FONT_SCALE, sizes } from "@/lib/theme";
 import type { ActiveTrip } from "@/lib/trip/types";
 
 import { RideBanners } from "./RideBanners";
@@ -18,7 +19,13 @@ const RESUME_FOLLOWING_DISTANCE_M = 300;
 
 export function ActiveTripScreen(): ReactElement | null {
   const activeTrip = useTripState((state) => state.trip);
-  return activeTrip && <RunningRide activeTrip={activeTrip} />;
+  return (
+    activeTrip && (
+      <MaxFontScaleContext value={MAX_RIDING_FONT_SCALE}>
+        <RunningRide activeTrip={activeTrip} />
+      </MaxFontScaleContext>
+    )
+  );
 }
 
 function RunningRide({ activeTrip }: { activeTrip: ActiveTrip }): ReactElement {

@@ -2,8 +2,10 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { MaxFontScaleContext } from "@/components/ui/Text";
 import { useBackButton } from "@/components/ui/use-back-button";
 import { useAdapters, useTripState } from "@/lib/services-context";
+import { MAX_RIDING_FONT_SCALE } from "@/lib/theme";
 import type { PhoneIncident } from "@/lib/trip/types";
 
 import { CountdownScreen } from "./CountdownScreen";
@@ -27,7 +29,9 @@ function IncidentLayer({ incident }: { incident: PhoneIncident }): ReactElement 
     <View role="alertdialog" aria-label="Crash alert" style={StyleSheet.absoluteFill}>
       <StatusBar style="light" />
       {incident.status === "countdown" ? (
-        <CountdownScreen incident={incident} />
+        <MaxFontScaleContext value={MAX_RIDING_FONT_SCALE}>
+          <CountdownScreen incident={incident} />
+        </MaxFontScaleContext>
       ) : (
         <IncidentStatusScreen incident={incident} />
       )}

@@ -37,13 +37,13 @@ export function ProfileHero({ rider }: { rider: Rider }): ReactElement {
           onPress={() => router.navigate("/profile/edit")}
         />
       </View>
-      <View style={styles.row}>
+      <View style={styles.medicalRow}>
         <Figure
           label="Blood type"
           value={rider.blood_type ?? "–"}
           variant={rider.blood_type ? "highlight" : "onDark"}
         />
-        <View accessible style={styles.column}>
+        <View accessible style={styles.notes}>
           <Text variant="kicker" color="textMutedOnDark">
             Medical notes
           </Text>
@@ -61,5 +61,12 @@ export function ProfileHero({ rider }: { rider: Rider }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.xxl },
+  medicalRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.xxl,
+    rowGap: spacing.md,
+  },
+  notes: { flexGrow: 1, flexBasis: 130, gap: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
 });
