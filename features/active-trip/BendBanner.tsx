@@ -14,9 +14,10 @@ function getBendAppearance({ bend, isHairpin, bendCount }: BendWarning): {
   label: string;
   icon: IconName;
 } {
+  // Chevrons, as on roadside bend markers: an arrow would read as a turn instruction.
   const icon = isHairpin
     ? (`arrow-u-down-${bend.direction}-bold` as const)
-    : (`arrow-${bend.direction}-top-bold` as const);
+    : (`chevron-triple-${bend.direction}` as const);
   if (bendCount > 1) return { icon, label: `${bendCount} bends` };
   return { icon, label: `${isHairpin ? "Hairpin" : "Bend"} ${bend.direction}` };
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PROBLEM_TEXTS } from "@/features/protection/protection-texts";
-import { ShareMessageList } from "@/features/sharing/ShareMessageList";
 import { useTripState } from "@/lib/services-context";
-import { colors, shadows, spacing } from "@/lib/theme";
+import { spacing } from "@/lib/theme";
 import type { ActiveTrip } from "@/lib/trip/types";
 
 import { BendBanner } from "./BendBanner";
+import { FailedTextsBanner } from "./FailedTextsBanner";
 import { GuidanceBanner } from "./GuidanceBanner";
 import { MessageBanner } from "./MessageBanner";
 
@@ -26,7 +26,8 @@ export function RideBanners({ activeTrip }: { activeTrip: ActiveTrip }): ReactEl
 /** One at a time, so that most of the screen stays map. */
 function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElement | null {
   const bendWarning = useTripState((state) => state.guidance.bendWarning);
-  const [problem] = useTripState((state) => state.protection.problems);
+  const problems = useTripState((state) => state.protection.problems);
+  const [problem] = problems;
   const failedMessages = activeTrip.shareMessages.filter(({ status }) => status === "failed");
 
   if (bendWarning) return <BendBanner warning={bendWarning} />;
@@ -34,9 +35,21 @@ function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElem
     const { icon, label } = PROBLEM_TEXTS[problem];
     return <MessageBanner tone="redSolid" icon={icon} title="Not protected" detail={label} />;
   }
+  // Unlike a lost signal, this does not recover by itself.
+  if (problems.includes("session_expired")) {
+    const { icon } = PROBLEM_TEXTS.session_expired;
+    return (
+      <MessageBanner
+        tone="redSolid"
+        icon={icon}
+        title="Signed out"
+        detail="No rescue until you sign in again"
+      />
+    );
+  }
   if (activeTrip.distanceM > SETTING_OFF_DISTANCE_M) return null;
   if (activeTrip.shareUrl && failedMessages.length > 0) {
-    return <ShareMessageList messages={failedMessages} style={styles.messages} />;
+    return <FailedTextsBanner messages={failedMessages} />;
   }
   if (activeTrip.plan) return null;
   return <MessageBanner icon="motorbike" title="Free ride" detail="Lock your phone and go" />;
@@ -44,5 +57,4 @@ function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElem
 
 const styles = StyleSheet.create({
   banners: { gap: spacing.sm, paddingHorizontal: spacing.sm, pointerEvents: "box-none" },
-  messages: { backgroundColor: colors.card, boxShadow: shadows.ridingBanner },
 });

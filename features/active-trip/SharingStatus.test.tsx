@@ -31,6 +31,21 @@ describe("sharing during a ride", () => {
     expect(screen.getByRole("button", { name: "Sharing status: Sharing" })).toBeVisible();
   });
 
+  it("retries every failed text with one press", async () => {
+    const { phone } = await renderSharedRide({
+      settings: { smsResult: "failed" },
+      prepare: ({ fakeApi, rider }) => {
+        fakeApi.addContact(rider, { name: "Léa", phone_e164: "+33639984107" });
+        fakeApi.addContact(rider, { name: "Hugo", phone_e164: "+33639987215" });
+      },
+    });
+    phone.store.setState({ smsResult: "sent" });
+
+    await pressButton("Retry the text to Léa, Hugo");
+
+    expect(screen.getByRole("button", { name: "Sharing status: Sharing" })).toBeVisible();
+  });
+
   it("revokes the link on Stop sharing", async () => {
     const { getServerTrip } = await renderSharedRide();
     await pressButton(/^Sharing status/);

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
@@ -37,6 +38,7 @@ interface SharingStatusProps {
 /** Whether the ride is shared. It opens the sheet that shares, retries and stops sharing. */
 export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactElement | null {
   const { trip } = useServices();
+  const isFocused = useIsFocused();
   const isCompact = useIsCompact();
   const isSharingEnabled = useIsSharingEnabled();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -64,7 +66,7 @@ export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactE
         )}
       </Touchable>
       <Sheet
-        isOpen={isSheetOpen}
+        isOpen={isSheetOpen && isFocused}
         onClose={closeSheet}
         kicker="Live sharing"
         action={<SheetCloseButton label="Back to ride" onPress={closeSheet} />}
@@ -75,7 +77,7 @@ export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactE
             : "They follow you in a browser, no app needed."
         }
       >
-        <ShareMessageList messages={messages} />
+        <ShareMessageList messages={messages} buttonSize="riding" />
         {isShared && (
           <Button
             label="Stop sharing"
@@ -91,7 +93,6 @@ export function SharingStatus({ activeTrip, style }: SharingStatusProps): ReactE
           isSending={share.isPending}
           size="riding"
           onSend={share.mutate}
-          onClose={closeSheet}
         />
       </Sheet>
     </>

@@ -13,7 +13,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useScreenPadding } from "@/components/ui/use-screen-padding";
 import { setFieldErrors } from "@/lib/forms";
-import { useServices, useSessionState } from "@/lib/services-context";
+import { useServices, useSessionState, useTripState } from "@/lib/services-context";
 import { colors, radii, spacing } from "@/lib/theme";
 
 import { signInSchema } from "./schemas";
@@ -22,6 +22,7 @@ import { WelcomeHero } from "./WelcomeHero";
 export function WelcomeScreen(): ReactElement {
   const { session } = useServices();
   const isExpired = useSessionState((state) => state.isExpired);
+  const isRiding = useTripState((state) => state.trip !== null);
   const padding = useScreenPadding();
   const scrollRef = useRef<ScrollView>(null);
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: "" } });
@@ -57,7 +58,11 @@ export function WelcomeScreen(): ReactElement {
             <Notice
               tone="blue"
               icon="clock-outline"
-              message="Your session has ended. Sign in again to carry on."
+              message={
+                isRiding
+                  ? "Your ride is still running. Sign in to restore rescue."
+                  : "Your session has ended. Sign in again to carry on."
+              }
             />
           )}
           <FormField

@@ -49,6 +49,7 @@ interface ProtectionSheetProps {
 export function ProtectionSheet({ isOpen, onClose }: ProtectionSheetProps): ReactElement {
   const protection = useTripState((state) => state.protection);
   const isRiding = useTripState((state) => state.trip !== null);
+  const buttonSize = isRiding ? "riding" : "regular";
   const hasProblems = protection.problems.length > 0;
   const rows = hasProblems ? protection.problems.map((id) => PROBLEM_TEXTS[id]) : RESCUE_STEPS;
 
@@ -71,16 +72,11 @@ export function ProtectionSheet({ isOpen, onClose }: ProtectionSheetProps): Reac
       </Card>
       <View style={styles.actions}>
         {protection.problems.includes("session_expired") && (
-          <Button label="Sign in again" onPress={openSignIn} />
+          <Button label="Sign in again" size={buttonSize} onPress={openSignIn} />
         )}
         <PermissionButton kind="location" />
         <PermissionButton kind="motion" />
-        <Button
-          label="Done"
-          variant="secondary"
-          size={isRiding ? "riding" : "regular"}
-          onPress={onClose}
-        />
+        <Button label="Done" variant="secondary" size={buttonSize} onPress={onClose} />
       </View>
     </Sheet>
   );

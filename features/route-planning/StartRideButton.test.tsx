@@ -60,6 +60,15 @@ describe("Trip start sheet", () => {
     expect(getPathname()).toBe("/contacts");
   });
 
+  it("reopens after a visit to Contacts", async () => {
+    await openStartSheet({ prepare: undefined });
+    await pressButton("Add contacts");
+
+    await pressButton("Back");
+
+    expect(screen.getByText("Share this ride live?")).toBeVisible();
+  });
+
   it("starts the ride without any contact", async () => {
     const { getPathname } = await openStartSheet({ prepare: undefined });
 

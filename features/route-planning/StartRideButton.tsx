@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { Button, type ButtonProps } from "@/components/ui/Button";
@@ -23,6 +24,7 @@ interface StartRideButtonProps extends Pick<
 export function StartRideButton({ plan, ...buttonProps }: StartRideButtonProps): ReactElement {
   const { trip } = useServices();
   const isSharingEnabled = useIsSharingEnabled();
+  const isFocused = useIsFocused();
   const isCompact = useIsCompact();
   const locationBlock = useLocationBlock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -57,13 +59,13 @@ export function StartRideButton({ plan, ...buttonProps }: StartRideButtonProps):
         </Sheet>
       )}
       <Sheet
-        isOpen={isSheetOpen && isSharingEnabled && !locationBlock}
+        isOpen={isSheetOpen && isFocused && isSharingEnabled && !locationBlock}
         onClose={closeSheet}
         kicker="Before you go"
         title="Share this ride live?"
         description={isCompact ? undefined : "They follow you in a browser, no app needed."}
       >
-        <ShareLinkForm plan={plan} onSend={startRide} onClose={closeSheet}>
+        <ShareLinkForm plan={plan} onSend={startRide}>
           <Button label="Ride without sharing" variant="secondary" onPress={() => startRide([])} />
         </ShareLinkForm>
       </Sheet>

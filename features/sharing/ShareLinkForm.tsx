@@ -24,24 +24,20 @@ interface ShareLinkFormProps extends PropsWithChildren {
   isSending?: boolean;
   size?: "regular" | "riding";
   onSend: (contacts: Contact[]) => void;
-  /** Closes the surrounding sheet, before Contacts opens. */
-  onClose: () => void;
 }
 
-/** Who gets the live link, and the text that carries it. `children` are further buttons. */
+/**
+ * Who gets the live link, and the text that carries it. `children` are further buttons.
+ * "Add contacts" navigates, so the surrounding sheet must show only while its screen is focused.
+ */
 export function ShareLinkForm(props: ShareLinkFormProps): ReactElement {
-  const { plan, excludedContactIds = [], isSending, size, onSend, onClose, children } = props;
+  const { plan, excludedContactIds = [], isSending, size, onSend, children } = props;
   const { data: contacts, isPending, isError, refetch } = useContacts();
   const selection = useContactSelection(
     contacts?.filter((contact) => !excludedContactIds.includes(contact.id)) ?? [],
   );
   const canSend = selection.contacts.length > 0;
   const hasNoContacts = contacts?.length === 0;
-
-  function openContacts(): void {
-    onClose();
-    router.push("/contacts");
-  }
 
   return (
     <>
@@ -63,7 +59,9 @@ export function ShareLinkForm(props: ShareLinkFormProps): ReactElement {
       {canSend && <ContactPicker selection={selection} />}
       {canSend && <MessagePreview plan={plan} />}
       <View style={styles.actions}>
-        {hasNoContacts && <Button label="Add contacts" size={size} onPress={openContacts} />}
+        {hasNoContacts && (
+          <Button label="Add contacts" size={size} onPress={() => router.push("/contacts")} />
+        )}
         {canSend && (
           <Button
             label="Send link"

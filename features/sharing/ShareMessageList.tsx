@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -17,17 +16,20 @@ const MESSAGE_STATES = {
 
 interface ShareMessageListProps {
   messages: ShareMessageState[];
-  style?: StyleProp<ViewStyle>;
+  buttonSize?: "compact" | "riding";
 }
 
 /** Each text with its status, and "Retry" on those that failed. */
-export function ShareMessageList({ messages, style }: ShareMessageListProps): ReactElement | null {
+export function ShareMessageList({
+  messages,
+  buttonSize = "compact",
+}: ShareMessageListProps): ReactElement | null {
   const { trip } = useServices();
   const retry = useAction((messageId: string) => trip.retryShareMessage(messageId));
   if (messages.length === 0) return null;
 
   return (
-    <Card surface="page" padding="rows" style={style}>
+    <Card surface="page" padding="rows">
       {messages.map(({ id, contact, status }) => {
         const { detail, icon, tone } = MESSAGE_STATES[status];
         return (
@@ -42,7 +44,7 @@ export function ShareMessageList({ messages, style }: ShareMessageListProps): Re
                   label="Retry"
                   aria-label={`Retry the text to ${contact.name}`}
                   variant="tinted"
-                  size="compact"
+                  size={buttonSize}
                   isDisabled={retry.isPending}
                   onPress={() => retry.mutate(id)}
                 />

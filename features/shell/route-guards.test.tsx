@@ -7,9 +7,11 @@ import { renderApp } from "@/test/screens/render-app";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
-function expireSession({ fakeApi, services }: App) {
+async function expireSession({ fakeApi, services, advanceClock }: App) {
   fakeApi.revokeSessions();
-  return applyChange(() => services.api.GET("/me"));
+  await applyChange(() => services.api.GET("/me"));
+  // The protection status is evaluated once a second.
+  await advanceClock(1000);
 }
 
 async function startRide() {
@@ -93,11 +95,28 @@ describe("during a ride", () => {
     expect(app.getPathname()).toBe("/active-trip");
   });
 
-  test("signing in again returns to the ride", async () => {
+  test("an expired session is announced over the map", async () => {
+    await expireSession(await startRide());
+
+    expect(screen.getByText("No rescue until you sign in again")).toBeVisible();
+  });
+
+  test("the sign-in form can be left without signing in", async () => {
     const app = await startRide();
     await expireSession(app);
     await applyChange(() => router.navigate("/welcome"));
 
+    await pressButton("Back");
+
+    expect(app.getPathname()).toBe("/active-trip");
+  });
+
+  test("signing in again returns to the ride", async () => {
+    const app = await startRide();
+    await expireSession(app);
+
+    await pressButton(/^Protection status/);
+    await pressButton("Sign in again");
     await enterText("Email", app.rider.email);
     await pressButton("Send my code");
     await enterText("6-digit code", app.fakeApi.getCode(app.rider.email));
