@@ -66,16 +66,17 @@ function Progress({ incident }: { incident: PhoneIncident }): ReactElement {
 }
 
 function Outcome({ incident }: { incident: PhoneIncident }): ReactElement {
-  const textedNames = incident.contactTexts
-    .filter(({ status }) => status === "sent")
-    .map(({ contact }) => contact.name);
+  const textedNames = incident.contactTexts.map(({ contact }) => contact.name);
+  const isConfirmed = incident.contactTexts.every(({ status }) => status === "sent");
+  const { badge } = getIncidentNotice(incident);
+  const { foreground, background } = tones[badge.tone];
   const hasEmblem = !useIsCompact() || textedNames.length === 0;
   return (
     <>
       <View style={styles.emblemArea}>
         {hasEmblem && (
-          <View style={styles.emblem}>
-            <Icon name="shield-check" size={72} color={colors.greenOnDark} />
+          <View style={[styles.emblem, { backgroundColor: background }]}>
+            <Icon name={badge.icon} size={72} color={foreground} />
           </View>
         )}
       </View>
@@ -84,7 +85,7 @@ function Outcome({ incident }: { incident: PhoneIncident }): ReactElement {
           tone="amberDark"
           icon="message-alert"
           title="Your contacts may be worried"
-          message={`Your emergency text went to ${textedNames.join(", ")}.`}
+          message={`Your emergency text ${isConfirmed ? "went" : "may have gone"} to ${textedNames.join(", ")}.`}
         />
       )}
     </>
@@ -108,5 +109,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
   heading: { gap: spacing.sm, paddingBottom: spacing.sm },
   emblemArea: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
-  emblem: { padding: spacing.xxxl, borderRadius: 999, backgroundColor: tones.greenDark.background },
+  emblem: { padding: spacing.xxxl, borderRadius: 999 },
 });

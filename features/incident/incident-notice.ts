@@ -42,7 +42,7 @@ export function getIncidentNotice(incident: PhoneIncident): IncidentNotice {
       );
     case "closed_ok":
       return {
-        badge: { label: "Alert closed", tone: "greenDark", icon: "check-bold" },
+        badge: { label: "Alert closed", tone: "greenDark", icon: "shield-check" },
         title: "Glad you’re OK",
         message: "The response desk closed the alert. No rescue is being sent.",
       };
@@ -99,7 +99,7 @@ function getCancelledNotice(
     };
   }
   return {
-    badge: { label: "Alert cancelled", tone: "greenDark", icon: "check-bold" },
+    badge: { label: "Alert cancelled", tone: "greenDark", icon: "shield-check" },
     title,
     message: `${reason} No rescue is being sent.`,
   };
