@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
 import { goBack } from "@/components/ui/BackButton";
@@ -18,6 +18,7 @@ export function EditRideScreen(): ReactElement {
   const query = useRide(id);
   const update = useUpdateRide(id);
   if (!query.data) return <PendingScreen query={query} itemName="ride" />;
+  if (!query.data.is_mine) return <Redirect href={`/rides/${id}`} />;
 
   const { title, description, route_mode, is_public } = query.data;
   return (

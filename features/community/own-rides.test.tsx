@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import type { Trip } from "@/lib/api/types";
 import { type FakeApi, UNAVAILABLE } from "@/test/fake-api";
-import { enterText, pressButton, pressControl } from "@/test/screens/interactions";
+import { applyChange, enterText, pressButton, pressControl } from "@/test/screens/interactions";
 import { renderApp } from "@/test/screens/render-app";
 
 const DESCRIPTION_LABEL = "Description (optional)";
@@ -137,4 +138,15 @@ describe("the rider's own ride", () => {
 
     expect(screen.getByText("Hidden")).toBeOnTheScreen();
   });
+});
+
+test("a link to edit another rider's ride opens its detail", async () => {
+  const { fakeApi, getPathname } = await renderApp();
+  const { id } = fakeApi.addCommunityRide(
+    fakeApi.addRider({ email: "author@example.com", consent_community: true }),
+  );
+
+  await applyChange(() => router.navigate(`/rides/${id}/edit`));
+
+  expect(getPathname()).toBe(`/rides/${id}`);
 });
