@@ -14,7 +14,7 @@ import { useAdapters } from "@/lib/services-context";
 
 import { DeleteTripDialog } from "./DeleteTripDialog";
 import { RouteDetailLayout } from "./RouteDetailLayout";
-import { ShareMessageList } from "./ShareMessageList";
+import { SharedWithSection } from "./SharedWithSection";
 import { formatTripStart, getTripDurationS, getTripTitle } from "./trip-text";
 import { useTrip } from "./use-trips";
 
@@ -65,7 +65,7 @@ export function TripDetailScreen(): ReactElement {
           )}
         </FigureRow>
       </HeroPanel>
-      {trip.share_messages.length > 0 && <ShareMessageList messages={trip.share_messages} />}
+      {trip.share_messages.length > 0 && <SharedWithSection messages={trip.share_messages} />}
       {isDeleting && (
         <DeleteTripDialog trip={trip} onDeleted={goBack} onCancel={() => setIsDeleting(false)} />
       )}

@@ -16,7 +16,7 @@ const STATUS_BADGES = {
   failed: { label: "Not sent", tone: "amber" },
 } as const;
 
-export function ShareMessageList({ messages }: { messages: ShareMessage[] }): ReactElement {
+export function SharedWithSection({ messages }: { messages: ShareMessage[] }): ReactElement {
   const { data: contacts } = useContacts();
   return (
     <Section title="Shared with">
