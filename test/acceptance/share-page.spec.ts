@@ -1,6 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+import { listViolations } from "@/test/stack/accessibility";
 import { expect, test as baseTest } from "@/test/stack/fixtures";
 import { createSharedTrip } from "@/test/stack/shared-trips";
 
@@ -18,11 +18,6 @@ const test = baseTest.extend<{ trip: Awaited<ReturnType<typeof createSharedTrip>
     await provide(trip);
   },
 });
-
-async function listViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }));
-}
 
 /** Reloads the page with its timers stopped, so that only an event can update it. */
 async function stopPolling(page: Page) {

@@ -18,7 +18,7 @@ const CORNER = getDestinationPoint(START_POSITION, 1000, 90);
 export const ROAD = [START_POSITION, CORNER, getDestinationPoint(CORNER, 500, 180)];
 
 /** Long enough for a first fix and a measured sample rate. */
-export const WARM_UP_MS = 6000;
+const WARM_UP_MS = 6000;
 
 export function createPlan(routeChanges: Partial<Route> = {}): TripPlan {
   const destination = { ...ROAD.at(-1)!, name: "Cap-d’Ail" };

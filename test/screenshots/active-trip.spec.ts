@@ -1,29 +1,19 @@
 import type { Page, Route } from "@playwright/test";
 
 import { PLACES } from "@/dev/simulator/places";
-import type { TripState } from "@/lib/trip/types";
 import { test } from "@/test/stack/fixtures";
-import { advanceClock, getTripState, setOnline } from "@/test/stack/phone";
+import { advanceClock, setOnline } from "@/test/stack/phone";
 import {
   changePhoneSettings,
+  expireSession,
   openRoutesTo,
   pressButton,
+  rideUntil,
   startFreeRide,
 } from "@/test/stack/rider-steps";
 
 import { capture } from "./capture";
 import { openRideTab } from "./ride-steps";
-
-async function rideUntil(
-  page: Page,
-  speedKmh: number,
-  isReached: (state: TripState) => unknown,
-  stepS = 2,
-) {
-  await page.evaluate((speed) => window.simulator.ride(speed), speedKmh);
-  while (!isReached(await getTripState(page))) await advanceClock(page, stepS);
-  await page.evaluate(() => window.simulator.phone.motorcycle.setSpeed(0));
-}
 
 async function startGuidedRide(page: Page, destinationName: string) {
   await openRideTab(page);
@@ -79,10 +69,23 @@ test("ride off the route", async ({ phone }) => {
   );
   await phone.getByText("Rerouting").waitFor();
   await capture(phone, "ride-rerouting");
-  await (await rerouteRequest).abort();
+  const json = { code: "no_route", message: "No road connects these places." };
+  await (await rerouteRequest).fulfill({ status: 422, json });
+  await capture(phone, "ride-reroute-failed");
   await setOnline(phone, false);
   await advanceClock(phone, 2);
   await capture(phone, "ride-off-route-offline");
+});
+
+test("session expiry during a ride", async ({ phone }) => {
+  await openRideTab(phone);
+  await startFreeRide(phone);
+  await expireSession(phone);
+  await capture(phone, "ride-signed-out");
+  await pressButton(phone, "Protection status: Signed out");
+  await capture(phone, "ride-signed-out-sheet");
+  await pressButton(phone, "Sign in again");
+  await capture(phone, "ride-sign-in-again");
 });
 
 test("ride without a destination", async ({ phone }) => {
@@ -92,6 +95,7 @@ test("ride without a destination", async ({ phone }) => {
   await changePhoneSettings(phone, { smsResult: "failed" });
   await pressButton(phone, "Share this ride");
   await pressButton(phone, "Send link");
+  await capture(phone, "ride-sharing-failed-text");
   await pressButton(phone, "Back to ride");
   await capture(phone, "ride-failed-text");
 

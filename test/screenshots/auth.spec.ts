@@ -1,14 +1,9 @@
 import { test } from "@/test/stack/fixtures";
 import { createRider, openApp, openSignedInApp } from "@/test/stack/phone";
+import { fillField, pressTopmostButton } from "@/test/stack/rider-steps";
 import { createEmail, receiveCode } from "@/test/stack/stack";
 
-import {
-  clickButton,
-  failRequests,
-  fillField,
-  stallRequests,
-  stubResponse,
-} from "./account-helpers";
+import { failRequests, stallRequests, stubResponse } from "./api-stubs";
 import { capture, emulateSafeArea } from "./capture";
 
 test.beforeEach(({ phone }) => emulateSafeArea(phone));
@@ -18,17 +13,17 @@ test("sign-in", async ({ phone }) => {
   await phone.getByRole("heading", { name: "Sign in" }).waitFor();
   await capture(phone, "auth-welcome");
   await fillField(phone, "Email", "camille@");
-  await clickButton(phone, "Send my code");
+  await pressTopmostButton(phone, "Send my code");
   await capture(phone, "auth-welcome-invalid");
 
   const email = createEmail();
   await failRequests(phone, "/auth/request");
   await fillField(phone, "Email", email);
-  await clickButton(phone, "Send my code");
+  await pressTopmostButton(phone, "Send my code");
   await capture(phone, "auth-welcome-unavailable");
 
   await phone.unrouteAll();
-  const code = await receiveCode(email, () => clickButton(phone, "Try again"));
+  const code = await receiveCode(email, () => pressTopmostButton(phone, "Try again"));
   await fillField(phone, "6-digit code", "481");
   await capture(phone, "auth-code");
   await fillField(phone, "6-digit code", code === "000000" ? "111111" : "000000");
@@ -39,7 +34,7 @@ test("sign-in", async ({ phone }) => {
   await phone.getByText("Couldn’t load your account").waitFor();
   await capture(phone, "auth-account-error");
   await stallRequests(phone, "/me");
-  await clickButton(phone, "Try again");
+  await pressTopmostButton(phone, "Try again");
   await capture(phone, "auth-account-loading");
 });
 

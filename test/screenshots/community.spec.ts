@@ -1,18 +1,10 @@
 import { test } from "@/test/stack/fixtures";
 import { createRider, openSignedInApp, setOnline } from "@/test/stack/phone";
+import { fillField, openTab, pressTopmostButton } from "@/test/stack/rider-steps";
 
-import {
-  clickButton,
-  createTrip,
-  failRequests,
-  fillField,
-  getCoastLine,
-  LONG_NAME,
-  openTab,
-  stallRequests,
-  stubResponse,
-} from "./account-helpers";
+import { failRequests, stallRequests, stubResponse } from "./api-stubs";
 import { capture, emulateSafeArea } from "./capture";
+import { createTrip, getCoastLine, LONG_NAME } from "./sample-data";
 
 test.beforeEach(({ phone }) => emulateSafeArea(phone));
 
@@ -26,19 +18,19 @@ test("list, filters and detail", async ({ phone }) => {
   await capture(phone, "rides");
   await cards.first().click();
   await capture(phone, "rides-detail");
-  await clickButton(phone, "Back");
+  await pressTopmostButton(phone, "Back");
   await stubResponse(phone, RIDE_PATH, { code: "not_found", message: "Not found." }, 404);
   await cards.nth(1).click();
   await capture(phone, "rides-detail-removed");
-  await clickButton(phone, "Go back");
+  await pressTopmostButton(phone, "Go back");
 
-  await clickButton(phone, "Region");
+  await pressTopmostButton(phone, "Region");
   await capture(phone, "rides-filter");
   await phone.getByRole("radio").last().click();
-  await clickButton(phone, "Length");
+  await pressTopmostButton(phone, "Length");
   await phone.getByRole("radio", { name: "Over 100 km" }).click();
   await capture(phone, "rides-no-match");
-  await clickButton(phone, "Clear filters");
+  await pressTopmostButton(phone, "Clear filters");
   await setOnline(phone, false);
   await capture(phone, "rides-offline");
 });
@@ -49,7 +41,7 @@ test("failed load", async ({ phone }) => {
   await openTab(phone, "Rides");
   await capture(phone, "rides-error");
   await stallRequests(phone, "/community-rides");
-  await clickButton(phone, "Try again");
+  await pressTopmostButton(phone, "Try again");
   await capture(phone, "rides-loading");
 });
 
@@ -63,15 +55,15 @@ test("publish, edit and delete", async ({ phone }) => {
   await phone.getByRole("checkbox", { name: "Mine" }).click();
   await capture(phone, "rides-empty");
 
-  await clickButton(phone, "Publish");
+  await pressTopmostButton(phone, "Publish");
   await capture(phone, "rides-choose-trip");
-  await clickButton(phone, /\d m, /);
+  await pressTopmostButton(phone, /\d m, /);
   await capture(phone, "rides-publish-too-short");
-  await clickButton(phone, "Go back");
-  await clickButton(phone, /^Èze to/);
+  await pressTopmostButton(phone, "Go back");
+  await pressTopmostButton(phone, /^Èze to/);
   await phone.getByText("Publish your rides?").waitFor();
   await capture(phone, "rides-publish-consent");
-  await clickButton(phone, "Allow publishing");
+  await pressTopmostButton(phone, "Allow publishing");
   await capture(phone, "rides-publish");
 
   await fillField(
@@ -86,16 +78,16 @@ test("publish, edit and delete", async ({ phone }) => {
   );
   await phone.getByRole("radio", { name: "Private" }).click();
   await capture(phone, "rides-publish-filled");
-  await clickButton(phone, "Publish ride");
+  await pressTopmostButton(phone, "Publish ride");
   await phone.getByText("Saved as a private ride").waitFor({ state: "visible" });
   await phone.getByText("Saved as a private ride").waitFor({ state: "hidden" });
   await capture(phone, "rides-detail-own-long-text");
-  await clickButton(phone, "Edit ride");
+  await pressTopmostButton(phone, "Edit ride");
   await capture(phone, "rides-edit");
-  await clickButton(phone, "Back");
-  await clickButton(phone, "Delete ride");
+  await pressTopmostButton(phone, "Back");
+  await pressTopmostButton(phone, "Delete ride");
   await capture(phone, "rides-delete");
-  await clickButton(phone, "Cancel");
-  await clickButton(phone, "Back");
+  await pressTopmostButton(phone, "Cancel");
+  await pressTopmostButton(phone, "Back");
   await capture(phone, "rides-mine");
 });

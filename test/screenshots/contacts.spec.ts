@@ -2,16 +2,11 @@ import type { Page } from "@playwright/test";
 
 import { test } from "@/test/stack/fixtures";
 import { createRider, openSignedInApp, setOnline } from "@/test/stack/phone";
+import { fillField, openTab, pressTopmostButton } from "@/test/stack/rider-steps";
 
-import {
-  clickButton,
-  failRequests,
-  fillField,
-  LONG_NAME,
-  openTab,
-  stallRequests,
-} from "./account-helpers";
+import { failRequests, stallRequests } from "./api-stubs";
 import { capture, emulateSafeArea } from "./capture";
+import { LONG_NAME } from "./sample-data";
 
 test.beforeEach(({ phone }) => emulateSafeArea(phone));
 
@@ -23,21 +18,21 @@ async function openContacts(phone: Page, names: string[] = []) {
   }));
   await openSignedInApp(phone, (await createRider({ contacts })).email);
   await openTab(phone, "Profile");
-  await clickButton(phone, /^Contacts/);
+  await pressTopmostButton(phone, /^Contacts/);
 }
 
 test("first contact", async ({ phone }) => {
   await openContacts(phone);
   await capture(phone, "contacts-empty");
-  await clickButton(phone, "Add a contact");
+  await pressTopmostButton(phone, "Add a contact");
   await fillField(phone, "Name", "Léa Moreau");
   await fillField(phone, "Mobile number", "+33639984107");
   await capture(phone, "contacts-new");
-  await clickButton(phone, "Back");
+  await pressTopmostButton(phone, "Back");
   await capture(phone, "contacts-discard");
-  await clickButton(phone, "Keep editing");
+  await pressTopmostButton(phone, "Keep editing");
   await phone.evaluate(() => window.simulator.setPermission("sms", "denied"));
-  await clickButton(phone, "Save contact");
+  await pressTopmostButton(phone, "Save contact");
   await capture(phone, "contacts-sms-denied");
 });
 
@@ -46,13 +41,13 @@ test("five contacts", async ({ phone }) => {
   await capture(phone, "contacts-full");
   await setOnline(phone, false);
   await capture(phone, "contacts-offline");
-  await clickButton(phone, `Edit ${LONG_NAME}`);
-  await clickButton(phone, "Save contact");
+  await pressTopmostButton(phone, `Edit ${LONG_NAME}`);
+  await pressTopmostButton(phone, "Save contact");
   await capture(phone, "contacts-edit-failed");
-  await clickButton(phone, "Delete contact");
+  await pressTopmostButton(phone, "Delete contact");
   await capture(phone, "contacts-delete");
   await setOnline(phone, true);
-  await clickButton(phone, "Delete");
+  await pressTopmostButton(phone, "Delete");
   await phone.getByText("4 of 5").last().waitFor();
   await capture(phone, "contacts-deleted");
 });
@@ -62,6 +57,6 @@ test("failed load", async ({ phone }) => {
   await openContacts(phone);
   await capture(phone, "contacts-error");
   await stallRequests(phone, "/contacts");
-  await clickButton(phone, "Try again");
+  await pressTopmostButton(phone, "Try again");
   await capture(phone, "contacts-loading");
 });

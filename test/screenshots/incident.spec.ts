@@ -4,7 +4,7 @@ import { PLACES } from "@/dev/simulator/places";
 import type { CallAttempt, Incident } from "@/lib/api/types";
 import { test } from "@/test/stack/fixtures";
 import { advanceClock, playScenario, setOnline } from "@/test/stack/phone";
-import { pressButton, startFreeRide } from "@/test/stack/rider-steps";
+import { changePhoneSettings, pressButton, startFreeRide } from "@/test/stack/rider-steps";
 
 import { capture } from "./capture";
 import { openRideTab } from "./ride-steps";
@@ -22,6 +22,14 @@ async function captureDeskState(page: Page, name: string, changes: Partial<Incid
   });
   await advanceClock(page, POLL_INTERVAL_S);
   await capture(page, name);
+}
+
+async function openAlert(page: Page) {
+  await openRideTab(page);
+  await startFreeRide(page);
+  await playScenario(page, "impact");
+  await pressButton(page, "I need help now");
+  await page.getByText("Help is being contacted").waitFor();
 }
 
 function createCalls(...outcomes: CallAttempt["outcome"][]): CallAttempt[] {
@@ -56,6 +64,40 @@ test("countdown to rescue", async ({ phone }) => {
     calls: createCalls("no_answer", "answered"),
   });
   await captureDeskState(phone, "incident-rescue-sent", { status: "rescue_sent", calls });
+});
+
+test("alert closed by the desk", async ({ phone }) => {
+  await openAlert(phone);
+  await captureDeskState(phone, "incident-closed-by-desk", {
+    status: "closed_ok",
+    calls: createCalls("answered"),
+  });
+});
+
+test("cancellation without a data link", async ({ phone }) => {
+  await openAlert(phone);
+  await setOnline(phone, false);
+  await pressButton(phone, "Cancel alert");
+  await pressButton(phone, "Yes, I’m OK");
+  await capture(phone, "incident-cancel-pending");
+});
+
+test("alert on a phone that cannot send texts by itself", async ({ phone }) => {
+  await openRideTab(phone);
+  await startFreeRide(phone);
+  await phone.evaluate(() => window.simulator.setPermission("sms", "unavailable"));
+  await changePhoneSettings(phone, { smsResult: "failed" });
+  await setOnline(phone, false);
+  await playScenario(phone, "impact");
+  await advanceClock(phone, 65);
+  await capture(phone, "incident-press-send");
+  await changePhoneSettings(phone, { smsResult: "unconfirmed" });
+  await advanceClock(phone, 35);
+  await phone.getByText("Check Messages").last().scrollIntoViewIfNeeded();
+  await capture(phone, "incident-texts-unconfirmed");
+  await pressButton(phone, "Cancel alert");
+  await pressButton(phone, "Yes, I’m OK");
+  await capture(phone, "incident-cancelled-after-unconfirmed-texts");
 });
 
 test("alert without a data link", async ({ phone }) => {

@@ -1,8 +1,9 @@
 import { test } from "@/test/stack/fixtures";
 import { createRider, openSignedInApp, SAMPLE_CONTACT, setOnline } from "@/test/stack/phone";
+import { openTab, pressTopmostButton } from "@/test/stack/rider-steps";
 
-import { clickButton, LONG_NAME, openTab } from "./account-helpers";
 import { capture, emulateSafeArea } from "./capture";
+import { LONG_NAME } from "./sample-data";
 
 test.beforeEach(({ phone }) => emulateSafeArea(phone));
 
@@ -20,22 +21,22 @@ test("profile and its screens", async ({ phone }) => {
     "Message support": "support",
     "Map and data credits": "credits",
   })) {
-    await clickButton(phone, button);
+    await pressTopmostButton(phone, button);
     await capture(phone, `profile-${name}`);
-    await clickButton(phone, "Back");
+    await pressTopmostButton(phone, "Back");
   }
 
   await phone.getByRole("button", { name: "Sign out" }).scrollIntoViewIfNeeded();
   await capture(phone, "profile-end");
-  await clickButton(phone, "Sign out");
+  await pressTopmostButton(phone, "Sign out");
   await capture(phone, "profile-sign-out");
-  await clickButton(phone, "Stay signed in");
+  await pressTopmostButton(phone, "Stay signed in");
 
-  await clickButton(phone, "Delete account");
+  await pressTopmostButton(phone, "Delete account");
   await capture(phone, "profile-delete-account");
-  await clickButton(phone, "Delete my account");
+  await pressTopmostButton(phone, "Delete my account");
   await capture(phone, "profile-delete-account-confirm");
-  await clickButton(phone, "Delete forever");
+  await pressTopmostButton(phone, "Delete forever");
   await phone.getByRole("heading", { name: "Sign in" }).waitFor();
   await capture(phone, "profile-deleted");
 });

@@ -5,7 +5,7 @@ import { advanceClock, createRider, openSignedInApp, type RiderOptions } from "@
 
 import { emulateSafeArea } from "./capture";
 
-export const SAMPLE_CONTACTS = [
+const SAMPLE_CONTACTS = [
   { name: "Léa Moreau", phone_e164: "+33639984107" },
   { name: "Hugo Vasseur", phone_e164: "+33639987215" },
   { name: "Inès Barral", phone_e164: "+33639983064", share_enabled: false },

@@ -8,16 +8,11 @@ import {
   SAMPLE_CONTACT,
   setOnline,
 } from "@/test/stack/phone";
+import { openTab, pressTopmostButton } from "@/test/stack/rider-steps";
 
-import {
-  clickButton,
-  createTrip,
-  failRequests,
-  getCoastLine,
-  openTab,
-  stallRequests,
-} from "./account-helpers";
+import { failRequests, stallRequests } from "./api-stubs";
 import { capture, emulateSafeArea } from "./capture";
+import { createTrip, getCoastLine } from "./sample-data";
 
 test.beforeEach(({ phone }) => emulateSafeArea(phone));
 
@@ -37,17 +32,32 @@ test("list and detail", async ({ phone }) => {
   await openTab(phone, "Trips");
   await phone.getByText("Time riding").waitFor();
   await capture(phone, "trips");
-  await clickButton(phone, /^Èze to Roquebrune/);
+  await pressTopmostButton(phone, /^Èze to Roquebrune/);
   await capture(phone, "trips-detail");
-  await clickButton(phone, "Delete trip");
+  await pressTopmostButton(phone, "Delete trip");
   await capture(phone, "trips-delete");
-  await clickButton(phone, "Delete");
-  await clickButton(phone, /^Trip without GPS/);
+  await pressTopmostButton(phone, "Delete");
+  await pressTopmostButton(phone, /^Trip without GPS/);
   await capture(phone, "trips-detail-no-gps");
-  await clickButton(phone, "Back");
+  await pressTopmostButton(phone, "Back");
   await setOnline(phone, false);
   await phone.getByText("You’re offline").scrollIntoViewIfNeeded();
   await capture(phone, "trips-offline");
+});
+
+test("failed next page", async ({ phone }) => {
+  const { email, token } = await createRider();
+  await createTrip(token, await getCoastLine(token), 0);
+  const { items } = await callApi(token, "GET", "/trips");
+  await openSignedInApp(phone, email);
+  await failRequests(phone, "/trips");
+  await phone.route(
+    ({ pathname, searchParams }) => pathname === "/trips" && !searchParams.has("cursor"),
+    (route) => route.fulfill({ json: { items, next_cursor: "next" } }),
+  );
+  await openTab(phone, "Trips");
+  await phone.getByRole("button", { name: "Retry" }).waitFor();
+  await capture(phone, "trips-next-page-error");
 });
 
 test("no trips", async ({ phone }) => {
@@ -62,6 +72,6 @@ test("failed load", async ({ phone }) => {
   await openTab(phone, "Trips");
   await capture(phone, "trips-error");
   await stallRequests(phone, "/trips");
-  await clickButton(phone, "Try again");
+  await pressTopmostButton(phone, "Try again");
   await capture(phone, "trips-loading");
 });

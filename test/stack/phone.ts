@@ -57,14 +57,19 @@ export async function createRider({ profile = {}, contacts = [] }: RiderOptions 
   return { email, token };
 }
 
-/** Opens the app on its Ride tab, signed in as `email`, with every permission granted. */
-export async function openSignedInApp(page: Page, email: string, state: Partial<SavedState> = {}) {
-  await openApp(page, { permissions: fillPermissions("granted"), ...state });
+/** Signs in from the welcome screen. */
+export async function submitSignIn(page: Page, email: string) {
   const code = await receiveCode(email, async () => {
     await page.getByRole("textbox", { name: "Email" }).fill(email);
     await page.getByRole("button", { name: "Send my code" }).click();
   });
   await page.getByRole("textbox", { name: /code/i }).fill(code);
+}
+
+/** Opens the app on its Ride tab, signed in as `email`, with every permission granted. */
+export async function openSignedInApp(page: Page, email: string, state: Partial<SavedState> = {}) {
+  await openApp(page, { permissions: fillPermissions("granted"), ...state });
+  await submitSignIn(page, email);
   await page.getByRole("tab", { name: "Profile" }).waitFor();
 }
 

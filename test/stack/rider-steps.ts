@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import type { PhoneSettings } from "@/dev/devices/phone-state";
+import type { TripState } from "@/lib/trip/types";
 
-import { advanceClock } from "./phone";
+import { advanceClock, getTripState } from "./phone";
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
@@ -10,6 +11,11 @@ export function getButton(page: Page, name: string | RegExp) {
 
 export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
+}
+
+/** For a name that a dialog shares with the screen below it. */
+export function pressTopmostButton(page: Page, name: string | RegExp) {
+  return getButton(page, name).last().click();
 }
 
 export function fillField(page: Page, name: string, text: string) {
@@ -40,6 +46,26 @@ export async function rideFor(page: Page, durationS: number, speedKmh = 50) {
   await page.evaluate((speed) => window.simulator.ride(speed), speedKmh);
   await advanceClock(page, durationS);
   await page.evaluate(() => window.simulator.phone.motorcycle.setSpeed(0));
+}
+
+export async function rideUntil(
+  page: Page,
+  speedKmh: number,
+  isReached: (state: TripState) => unknown,
+  stepS = 2,
+) {
+  await page.evaluate((speed) => window.simulator.ride(speed), speedKmh);
+  while (!isReached(await getTripState(page))) await advanceClock(page, stepS);
+  await page.evaluate(() => window.simulator.phone.motorcycle.setSpeed(0));
+}
+
+/** Revokes the phone's session on the server, and lets the app find out. */
+export function expireSession(page: Page) {
+  return page.evaluate(async () => {
+    const { api } = window.simulator.services;
+    await api.POST("/auth/sign-out");
+    await api.GET("/me");
+  });
 }
 
 export async function endRide(page: Page) {

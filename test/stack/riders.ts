@@ -24,6 +24,7 @@ export async function signInNewRider(
   const load = (path: string) => callApi(token, "GET", path);
   return {
     name: String(profile.display_name),
+    email,
     load,
     loadTrip: async () => load(`/trips/${(await getTripState(phone)).trip?.id}`),
     loadIncidentStatuses: async () =>

@@ -1,51 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import type { Page } from "@playwright/test";
-
 import { PLACES } from "@/dev/simulator/places";
 import { getPointAt, measureLine } from "@/lib/geo/measured-line";
 import { decodePolyline } from "@/lib/geo/polyline";
 import type { LatLon } from "@/lib/geo/types";
 import { callApi } from "@/test/stack/phone";
-import { getStack } from "@/test/stack/stack";
 
 const DAY_MS = 86_400_000;
-const UNAVAILABLE = {
-  code: "unavailable",
-  message: "Outrider is unavailable right now. Try again.",
-};
 
 export const LONG_NAME = "Maximilienne-Éléonore de La Rochefoucauld-Montmorency";
-
-export function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).last().click();
-}
-
-export function fillField(page: Page, name: string, text: string) {
-  return page.getByRole("textbox", { name, exact: true }).fill(text);
-}
-
-export function openTab(page: Page, name: string) {
-  return page.getByRole("tab", { name, exact: true }).click();
-}
-
-function matchApiPath(pathname: string | RegExp) {
-  return (url: URL) =>
-    url.origin === getStack().apiUrl &&
-    (typeof pathname === "string" ? url.pathname === pathname : pathname.test(url.pathname));
-}
-
-export function stubResponse(page: Page, pathname: string | RegExp, json: object, status = 200) {
-  return page.route(matchApiPath(pathname), (route) => route.fulfill({ status, json }));
-}
-
-export function failRequests(page: Page, pathname: string | RegExp) {
-  return stubResponse(page, pathname, UNAVAILABLE, 503);
-}
-
-export function stallRequests(page: Page, pathname: string | RegExp) {
-  return page.route(matchApiPath(pathname), () => {});
-}
 
 /** Stores an ended trip along `line` that started `ageDays` ago, and returns its id. */
 export async function createTrip(token: string, line: LatLon[], ageDays: number) {
