@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Touchable } from "@/components/ui/Touchable";
 import { PROBLEM_TEXTS } from "@/features/protection/protection-texts";
 import { useTripState } from "@/lib/services-context";
 import { spacing } from "@/lib/theme";
@@ -36,23 +38,30 @@ function MostUrgentNotice({ activeTrip }: { activeTrip: ActiveTrip }): ReactElem
     return <MessageBanner tone="redSolid" icon={icon} title="Not protected" detail={label} />;
   }
   // Unlike a lost signal, this does not recover by itself.
-  if (problems.includes("session_expired")) {
-    const { icon } = PROBLEM_TEXTS.session_expired;
-    return (
-      <MessageBanner
-        tone="redSolid"
-        icon={icon}
-        title="Signed out"
-        detail="No rescue until you sign in again"
-      />
-    );
-  }
+  if (problems.includes("session_expired")) return <SignedOutBanner />;
   if (activeTrip.distanceM > SETTING_OFF_DISTANCE_M) return null;
   if (activeTrip.shareUrl && failedMessages.length > 0) {
     return <FailedTextsBanner messages={failedMessages} />;
   }
   if (activeTrip.plan) return null;
   return <MessageBanner icon="motorbike" title="Free ride" detail="Lock your phone and go" />;
+}
+
+function SignedOutBanner(): ReactElement {
+  const { icon, label } = PROBLEM_TEXTS.session_expired;
+  return (
+    <Touchable
+      aria-label={`${label}. Sign in to restore rescue`}
+      onPress={() => router.push("/welcome")}
+    >
+      <MessageBanner
+        tone="redSolid"
+        icon={icon}
+        title={label}
+        detail="No rescue until you sign in"
+      />
+    </Touchable>
+  );
 }
 
 const styles = StyleSheet.create({
