@@ -55,9 +55,16 @@ export class LineTracker {
       return;
     }
     const gapM = getDistanceM(getPointAt(this.line, this.matchedOffsetM), rider);
-    const offsetM = matchOffset(this.line, rider, this.getSearchWindow(gapM));
-    if (offsetM !== null) this.acceptMatch(offsetM, Math.max(this.offsetM, offsetM));
-    else if (this.isLeaving(rider, gapM)) this.offLineFixCount++;
+    const window = this.getSearchWindow(gapM);
+    const matchedOffsetM = matchOffset(this.line, rider, window);
+    if (matchedOffsetM === null) {
+      if (this.isLeaving(rider, gapM)) this.offLineFixCount++;
+      return;
+    }
+    // One outlier can land on a hairpin's far leg, so progress gains little on the distance ridden.
+    const maxOffsetM = Math.max(window.expectedM, this.matchedOffsetM + gapM) + window.errorM;
+    const offsetM = Math.min(matchedOffsetM, maxOffsetM);
+    this.acceptMatch(offsetM, Math.max(this.offsetM, offsetM));
   }
 
   private addTravelledDistance(rider: RiderState): void {
