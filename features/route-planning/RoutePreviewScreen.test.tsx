@@ -74,6 +74,18 @@ describe("RoutePreviewScreen", () => {
     expect(screen.getByText(title)).toBeVisible();
   });
 
+  it.each([
+    ["from", "Change start"],
+    ["to", "Change destination"],
+  ])("offers to change the end that has no road data: %s", async (end, buttonName) => {
+    const body = { code: "no_road_data", message: "Refused.", fields: { [end]: "Refused." } };
+    await renderPreview({
+      prepare: ({ fakeApi }) => fakeApi.setFault("GET /routes", { status: 422, body }),
+    });
+
+    expect(screen.getByRole("button", { name: buttonName })).toBeVisible();
+  });
+
   it("offers a ride without a route when maps are unavailable", async () => {
     const fault = { status: 503, body: { code: "maps_unavailable", message: "Maps are down." } };
     const { getPathname } = await renderPreview({

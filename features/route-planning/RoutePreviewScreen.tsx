@@ -56,7 +56,14 @@ export function RoutePreviewScreen(): ReactElement {
     }
     if (!error) return <Skeleton label="Finding routes" heights={[72, 72, 72, 56]} />;
     const onEditDestination = communityRideId ? undefined : () => editEnd("to");
-    return <RouteProblem error={error} onRetry={retry} onEditDestination={onEditDestination} />;
+    return (
+      <RouteProblem
+        error={error}
+        onRetry={retry}
+        onEditOrigin={() => editEnd("from")}
+        onEditDestination={onEditDestination}
+      />
+    );
   }
 
   return (

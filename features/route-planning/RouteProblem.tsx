@@ -42,6 +42,7 @@ const REFUSAL_TEXTS: Record<string, ProblemText> = {
 interface RouteProblemProps {
   error: Error;
   onRetry: () => void;
+  onEditOrigin: () => void;
   /** Absent when a community ride fixes the destination. */
   onEditDestination?: () => void;
 }
@@ -50,9 +51,11 @@ interface RouteProblemProps {
 export function RouteProblem({
   error,
   onRetry,
+  onEditOrigin,
   onEditDestination,
 }: RouteProblemProps): ReactElement {
   const refusal = error instanceof ApiError ? REFUSAL_TEXTS[error.code] : undefined;
+  const isOriginRefused = error instanceof ApiError && "from" in error.fields;
   const text: ProblemText = refusal ?? {
     title: "Couldn’t load routes",
     message: getErrorMessage(error),
@@ -63,7 +66,8 @@ export function RouteProblem({
     <View style={styles.problem}>
       <Notice {...text} />
       {!refusal && <Button label="Try again" onPress={onRetry} />}
-      {refusal && onEditDestination && (
+      {isOriginRefused && <Button label="Change start" onPress={onEditOrigin} />}
+      {refusal && !isOriginRefused && onEditDestination && (
         <Button label="Change destination" onPress={onEditDestination} />
       )}
       <StartRideButton plan={null} label="Ride without a route" variant="secondary" />
