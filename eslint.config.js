@@ -5,7 +5,13 @@ const prettierConfig = require("eslint-config-prettier");
 const PRODUCT_PATHS = ["./app", "./components", "./features", "./lib", "./modules", "./App.tsx"];
 
 module.exports = defineConfig([
-  globalIgnores(["**/build", "dist", "**/.expo", "server/{.venv,var,outrider}", "lib/api/schema.ts"]),
+  globalIgnores([
+    "**/build",
+    "dist",
+    "**/.expo",
+    "server/{.venv,var,outrider}",
+    "lib/api/schema.ts",
+  ]),
   expoConfig,
   prettierConfig,
   {

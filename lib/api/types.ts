@@ -26,7 +26,6 @@ export type IncidentPositionEvent = Schemas["IncidentPositionEvent"];
 export type Place = Schemas["Place"];
 export type PlaceDescription = Schemas["PlaceDescription"];
 export type Route = Schemas["Route"];
-export type RouteOptions = Schemas["RouteOptions"];
 export type Step = Schemas["Step"];
 export type Bend = Schemas["Bend"];
 export type LookaheadPath = Schemas["LookaheadPath"];
