@@ -3,6 +3,7 @@
 import os
 import subprocess
 import sys
+import weakref
 from collections.abc import Callable, Sequence
 from importlib.metadata import version
 from importlib.resources import files
@@ -22,12 +23,14 @@ from outrider.geodata.engine_types import (
     Waypoint,
 )
 from outrider.geodata.errors import GeodataError
+from outrider.geodata.lines import Floats, Integers, get_distances_m
 from outrider.geodata.polylines import decode_line
 from outrider.geometry import LatLon
 
 BASE_NAME = "roads.osrm"
 BEARING_TOLERANCE_DEG = 45
 NO_PATH_CODES = ("NoSegment", "NoRoute", "NoTable", "NoMatch")
+PATH_OPTIONS = {"annotations": ["nodes", "distance"], "overview": "false"}
 
 # OSRM's results are untyped wrappers. Each subscript copies the whole value that it returns.
 type OsrmObject = Any
@@ -68,6 +71,8 @@ class Engine:
             )
             for dataset in Dataset
         }
+        # The bindings print a leak warning for each instance that is still alive at exit.
+        weakref.finalize(self, self._datasets.clear)
 
     def snap(self, waypoint: Waypoint) -> LatLon | None:
         """Return the nearest point of a road that fits the waypoint's bearing and radius."""
@@ -82,7 +87,7 @@ class Engine:
         self, dataset: Dataset, start: Waypoint, end: Waypoint, alternative_count: int = 0
     ) -> list[RoadPath]:
         routes = self._route(
-            dataset, [start, end], number_of_alternatives=alternative_count, overview="false"
+            dataset, [start, end], number_of_alternatives=alternative_count, **PATH_OPTIONS
         )
         return [_parse_path(route["legs"][0]) for route in routes]
 
@@ -96,6 +101,7 @@ class Engine:
             number_of_alternatives=alternative_count,
             # The waypoints in between shape the route but start no leg of their own.
             waypoints=[0, len(waypoints) - 1] if len(waypoints) > 2 else [],
+            annotations=["nodes"],
             steps=True,
             overview="full",
             geometries="polyline6",
@@ -104,23 +110,21 @@ class Engine:
 
     def find_leg_paths(self, dataset: Dataset, waypoints: Sequence[Waypoint]) -> list[RoadPath]:
         """Return the path from each waypoint to the next."""
-        (route,) = self._route(dataset, waypoints, overview="false")
+        (route,) = self._route(dataset, waypoints, **PATH_OPTIONS)
         return [_parse_path(leg) for leg in route["legs"]]
 
     def get_table(
         self, dataset: Dataset, sources: Sequence[Waypoint], destinations: Sequence[Waypoint]
     ) -> Table:
-        # Snapping is much of a table's cost, so a waypoint on both sides is listed once.
-        indices = {point: i for i, point in enumerate(dict.fromkeys([*sources, *destinations]))}
-        parameters = osrm.TableParameters(
-            sources=[indices[source] for source in sources],
-            destinations=[indices[destination] for destination in destinations],
-            annotations=["duration", "distance"],
-            **_get_waypoint_arguments(list(indices)),
-        )
-        parameters.skip_waypoints = True
-        result = _query(self._datasets[dataset].Table, parameters)
+        result = self._tabulate(dataset, sources, destinations, ["duration", "distance"])
         return Table(_parse_matrix(result["durations"]), _parse_matrix(result["distances"]))
+
+    def get_durations_s(
+        self, dataset: Dataset, sources: Sequence[Waypoint], destinations: Sequence[Waypoint]
+    ) -> Floats:
+        """Return the durations of `get_table`, without the cost of its distances."""
+        result = self._tabulate(dataset, sources, destinations, ["duration"])
+        return _parse_matrix(result["durations"])
 
     def match_positions(
         self, positions: Sequence[LatLon], accuracy_m: float
@@ -137,12 +141,27 @@ class Engine:
         self, dataset: Dataset, waypoints: Sequence[Waypoint], /, **options: object
     ) -> OsrmObject:
         parameters = osrm.RouteParameters(
-            annotations=["nodes", "distance"],
-            continue_straight=False,
-            **_get_waypoint_arguments(waypoints),
-            **options,
+            continue_straight=False, **_get_waypoint_arguments(waypoints), **options
         )
         return _query(self._datasets[dataset].Route, parameters)["routes"]
+
+    def _tabulate(
+        self,
+        dataset: Dataset,
+        sources: Sequence[Waypoint],
+        destinations: Sequence[Waypoint],
+        annotations: list[str],
+    ) -> OsrmObject:
+        # Snapping is much of a table's cost, so a waypoint on both sides is listed once.
+        indices = {point: i for i, point in enumerate(dict.fromkeys([*sources, *destinations]))}
+        parameters = osrm.TableParameters(
+            sources=[indices[source] for source in sources],
+            destinations=[indices[destination] for destination in destinations],
+            annotations=annotations,
+            **_get_waypoint_arguments(list(indices)),
+        )
+        parameters.skip_waypoints = True
+        return _query(self._datasets[dataset].Table, parameters)
 
 
 def _run_tool(name: str, *arguments: object) -> None:
@@ -183,15 +202,19 @@ def _parse_position(location: OsrmObject) -> LatLon:
     return lat, lon
 
 
-def _parse_matrix(rows: OsrmObject) -> np.ndarray:
+def _parse_matrix(rows: OsrmObject) -> Floats:
     matrix = np.array([list(row) for row in rows], dtype=float)
     return np.where(np.isnan(matrix), np.inf, matrix)
+
+
+def _parse_node_ids(annotation: OsrmObject) -> Integers:
+    return np.fromiter(annotation["nodes"], dtype=float).astype(np.int64)
 
 
 def _parse_path(leg: OsrmObject) -> RoadPath:
     annotation = leg["annotation"]
     return RoadPath(
-        node_ids=np.fromiter(annotation["nodes"], dtype=float).astype(np.int64),
+        node_ids=_parse_node_ids(annotation),
         lengths_m=np.fromiter(annotation["distance"], dtype=float),
         duration_s=leg["duration"],
     )
@@ -199,8 +222,10 @@ def _parse_path(leg: OsrmObject) -> RoadPath:
 
 def _parse_directions(route: OsrmObject) -> Directions:
     (leg,) = route["legs"]
-    manoeuvres = [_parse_manoeuvre(step) for step in leg["steps"]]
-    return Directions(_parse_path(leg), decode_line(route["geometry"]), manoeuvres)
+    line = decode_line(route["geometry"])
+    lengths_m = get_distances_m(line[:-1], line[1:])
+    path = RoadPath(_parse_node_ids(leg["annotation"]), lengths_m, leg["duration"])
+    return Directions(path, line, [_parse_manoeuvre(step) for step in leg["steps"]])
 
 
 def _parse_manoeuvre(step: OsrmObject) -> Manoeuvre:

@@ -42,8 +42,7 @@ class RoadPath:
     duration_s: float
 
 
-@dataclass(frozen=True)
-class Manoeuvre:
+class Manoeuvre(NamedTuple):
     type: str
     modifier: str | None
     exit: int | None

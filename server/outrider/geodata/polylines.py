@@ -13,18 +13,20 @@ ASCII_OFFSET = 63
 CHUNK_BITS = 5
 CHUNK_MASK = 0x1F
 CONTINUATION_BIT = 0x20
-# Enough for a difference of 360 degrees.
-MAX_CHUNK_COUNT = 6
+# Six chunks hold a difference of 360 degrees.
+CHUNK_SHIFTS = CHUNK_BITS * np.arange(6, dtype=np.int32)
 
 
 def encode_line(line: Floats) -> str:
-    deltas = np.diff(np.rint(line * SCALE).astype(np.int64), axis=0, prepend=0).ravel()
+    deltas = np.diff(np.rint(line * SCALE), axis=0, prepend=0).astype(np.int32).ravel()
     values = np.where(deltas < 0, ~(deltas << 1), deltas << 1)
-    remainders = values[:, None] >> (CHUNK_BITS * np.arange(MAX_CHUNK_COUNT))
-    chunks = (remainders & CHUNK_MASK) | np.where(remainders > CHUNK_MASK, CONTINUATION_BIT, 0)
+    # One row per chunk position: NumPy is slow along a short last axis.
+    remainders = values >> CHUNK_SHIFTS[:, None]
     is_used = remainders > 0
-    is_used[:, 0] = True
-    return bytes((chunks[is_used] + ASCII_OFFSET).astype(np.uint8)).decode()
+    is_used[0] = True
+    remainders = remainders.T[is_used.T]
+    chunks = (remainders & CHUNK_MASK) + CONTINUATION_BIT * (remainders > CHUNK_MASK)
+    return bytes((chunks + ASCII_OFFSET).astype(np.uint8)).decode()
 
 
 def decode_line(encoded: str) -> Floats:

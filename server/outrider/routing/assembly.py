@@ -6,7 +6,6 @@ from collections.abc import Container, Sequence
 import numpy as np
 
 from outrider.geodata.engine_types import Directions, Manoeuvre
-from outrider.geodata.lines import get_offsets_m
 from outrider.geodata.polylines import encode_line
 from outrider.geodata.road_table import RoadTable
 from outrider.routing.bends import find_bends
@@ -25,7 +24,7 @@ def assemble_route(
     line = np.concatenate([legs[0].line[:1], *(leg.line[1:] for leg in legs)])
     edges = np.concatenate([roads.find_edges(leg.path.node_ids) for leg in legs])
     lengths_m = np.concatenate([leg.path.lengths_m for leg in legs])
-    offsets_m = get_offsets_m(line)
+    offsets_m = np.cumulative_sum(lengths_m, include_initial=True)
 
     manoeuvres = [manoeuvre for leg in legs for manoeuvre in leg.manoeuvres]
     indices: list[int] = []

@@ -41,13 +41,17 @@ class Candidate:
 
 def get_bend_score(roads: RoadTable, edges: Integers, lengths_m: Floats) -> float:
     """Return the percentage of the length that has a radius below 150 m."""
-    bend_length_m = roads.get_values("bend_share", edges) @ lengths_m
+    # Not `@`: on a long route it starts OpenBLAS's threads, which then spin on every core.
+    bend_length_m = (roads.get_values("bend_share", edges) * lengths_m).sum()
     return float(100 * bend_length_m / max(lengths_m.sum(), 1))
 
 
 def get_shared_ratio(candidate: Candidate, other: Candidate) -> float:
     """Return the length that both ride, as a share of the shorter one."""
-    shared_m = candidate.lengths_m[np.isin(candidate.edges, other.edges, kind="sort")].sum()
+    # A binary search takes a fraction of the time of np.isin.
+    other_edges = np.sort(other.edges)
+    nearest_edges = other_edges.take(other_edges.searchsorted(candidate.edges), mode="clip")
+    shared_m = candidate.lengths_m[nearest_edges == candidate.edges].sum()
     return float(shared_m / max(min(candidate.distance_m, other.distance_m), 1))
 
 

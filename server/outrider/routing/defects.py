@@ -32,7 +32,7 @@ def find_defects(roads: RoadTable, candidate: Candidate, fastest: Candidate) -> 
 
 def get_residential_share(roads: RoadTable, candidate: Candidate) -> float:
     is_residential = roads.has_flag(candidate.edges, RoadFlag.RESIDENTIAL)
-    return float(candidate.lengths_m @ is_residential) / max(candidate.distance_m, 1)
+    return float(candidate.lengths_m[is_residential].sum()) / max(candidate.distance_m, 1)
 
 
 def find_repeats(roads: RoadTable, candidate: Candidate) -> Booleans:
@@ -64,6 +64,6 @@ def find_detours(roads: RoadTable, candidate: Candidate) -> Booleans:
             continue
         between = slice(exit_index, start)
         is_lesser = (ranks[between] < ranks[start]) & ~is_roundabout[between]
-        if candidate.lengths_m[between] @ is_lesser >= MIN_DETOUR_LENGTH_M:
+        if candidate.lengths_m[between][is_lesser].sum() >= MIN_DETOUR_LENGTH_M:
             is_detour[between] = True
     return is_detour

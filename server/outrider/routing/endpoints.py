@@ -21,14 +21,18 @@ def check_within_reach(origin: LatLon, destination: LatLon) -> None:
         raise ApiError(422, "too_far", message)
 
 
+def check_endpoints_differ(distance_m: float) -> None:
+    if distance_m < MIN_ENDPOINT_DISTANCE_M:
+        raise ApiError(422, "same_endpoints", "The start and the destination are the same place.")
+
+
 def resolve_endpoints(
     region: Region, origin: LatLon, destination: LatLon, heading: float | None
 ) -> tuple[Waypoint, Waypoint]:
     check_within_reach(origin, destination)
     start_position = _snap_position(region, origin, "your start point")
     end_position = _snap_position(region, destination, "this destination")
-    if get_distance_m(start_position, end_position) < MIN_ENDPOINT_DISTANCE_M:
-        raise ApiError(422, "same_endpoints", "The start and the destination are the same place.")
+    check_endpoints_differ(get_distance_m(start_position, end_position))
     return _orient_start(region, origin, heading), Waypoint(destination, None, MAX_ROAD_DISTANCE_M)
 
 

@@ -7,10 +7,7 @@ import numpy as np
 
 from outrider.errors import ApiError
 from outrider.geodata.engine_types import Dataset, NoPathError, Waypoint
-from outrider.geodata.lines import (
-    Floats,
-    get_distances_m,
-)
+from outrider.geodata.lines import Floats, get_distances_m
 from outrider.geodata.region import Region
 from outrider.geometry import LatLon
 from outrider.routing.assembly import assemble_route
@@ -80,5 +77,6 @@ def _choose_join_index(
 ) -> int:
     count = max(int(offsets_m.searchsorted(window_m, side="right")), 1)
     indices = list(range(0, count, 1 + count // MAX_REJOIN_POINT_COUNT))
-    table = region.engine.get_table(Dataset.DURATION, [start], [waypoints[i] for i in indices])
-    return indices[np.argmin(table.durations_s[0] - SKIP_CREDIT_S_PER_M * offsets_m[indices])]
+    destinations = [waypoints[index] for index in indices]
+    (durations_s,) = region.engine.get_durations_s(Dataset.DURATION, [start], destinations)
+    return indices[np.argmin(durations_s - SKIP_CREDIT_S_PER_M * offsets_m[indices])]

@@ -8,7 +8,11 @@ from outrider.geometry import LatLon
 from outrider.routing.assembly import assemble_route
 from outrider.routing.candidates import Candidate, LegCache, get_shared_ratio
 from outrider.routing.defects import find_defects
-from outrider.routing.endpoints import create_no_route_error, resolve_endpoints
+from outrider.routing.endpoints import (
+    check_endpoints_differ,
+    create_no_route_error,
+    resolve_endpoints,
+)
 from outrider.routing.modes import rank_candidates
 from outrider.routing.schemas import Route, RouteOptions
 from outrider.routing.search import find_bend_candidates
@@ -51,6 +55,8 @@ def find_candidates(
         )
     except NoPathError:
         raise create_no_route_error() from None
+    # A heading, or an end on a disconnected road, can snap both ends to one point of another road.
+    check_endpoints_differ(fastest.distance_m)
     others = [item for item in alternatives if not find_defects(region.roads, item, fastest).any()]
     if mode is not RouteMode.FAST:
         others += find_bend_candidates(region, legs, start, end, fastest)

@@ -24,10 +24,7 @@ def find_bend_candidates(
     via_points = select_via_points(region, start, end, fastest.distance_m, max_duration_s)
     if len(via_points) == 0:
         return candidates
-    # Beside a motorway, bends all the way take too long, and the fastest legs make up the time.
-    needs_fast_legs = direct[0].duration_s > max_duration_s
-    fast_leg_bend_share = fastest.bend_score / 100 if needs_fast_legs else None
-    graph = build_via_graph(region.engine, start, end, via_points, fast_leg_bend_share)
+    graph = build_via_graph(region.engine, start, end, via_points, fastest, direct[0])
     target_bend_share = direct[0].bend_score / 100
     return candidates + _route_plans(region, legs, graph, fastest, target_bend_share)
 

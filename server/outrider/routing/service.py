@@ -1,8 +1,9 @@
 """Routing on the current app's region, off the event loop. Each function raises ApiError."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
-from outrider.geodata.region import get_region
+from outrider.database import db
+from outrider.geodata.region import Region, get_region
 from outrider.geodata.thread_pool import run_in_thread
 from outrider.geometry import LatLon
 from outrider.routing import following, lookahead, matching, planner
@@ -13,8 +14,9 @@ from outrider.schemas import RouteMode
 def plan_routes(
     origin: LatLon, destination: LatLon, mode: RouteMode, heading: float | None = None
 ) -> RouteOptions:
-    region = get_region()
-    return run_in_thread(lambda: planner.plan_routes(region, origin, destination, mode, heading))
+    return _run_search(
+        lambda region: planner.plan_routes(region, origin, destination, mode, heading)
+    )
 
 
 def find_lookahead_path(position: LatLon, heading: float) -> LookaheadPath:
@@ -23,8 +25,7 @@ def find_lookahead_path(position: LatLon, heading: float) -> LookaheadPath:
 
 
 def match_track(points: Sequence[LatLon]) -> Route:
-    region = get_region()
-    return run_in_thread(lambda: matching.match_track(region, points))
+    return _run_search(lambda region: matching.match_track(region, points))
 
 
 def route_along_line(
@@ -33,7 +34,16 @@ def route_along_line(
     heading: float | None = None,
     remaining_m: float | None = None,
 ) -> Route:
-    region = get_region()
-    return run_in_thread(
-        lambda: following.route_along_line(region, origin, line, heading, remaining_m)
+    return _run_search(
+        lambda region: following.route_along_line(region, origin, line, heading, remaining_m)
     )
+
+
+def _run_search[Result](search: Callable[[Region], Result]) -> Result:
+    """Commit the caller's transaction, then run `search` in the thread pool.
+
+    The commit returns the pooled connection, which incidents need more than a queued search does.
+    """
+    region = get_region()
+    db.session.commit()
+    return run_in_thread(lambda: search(region))

@@ -1,7 +1,6 @@
 """Turns the engine's manoeuvres into the steps that a rider needs."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 import numpy as np
 
@@ -49,7 +48,7 @@ def build_steps(
         )
         is_terminal = number in (0, len(manoeuvres) - 1)
         if manoeuvre.type == "depart" and not is_terminal and _is_u_turn(directed_strokes, index):
-            manoeuvre = replace(manoeuvre, type="continue", modifier="uturn")
+            manoeuvre = manoeuvre._replace(type="continue", modifier="uturn")
         if is_terminal or _needs_instruction(manoeuvre, steps[-1], stays_on_road):
             steps.append(_create_step(manoeuvre, float(offsets_m[index])))
         else:

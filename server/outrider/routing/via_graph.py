@@ -7,7 +7,8 @@ import numpy as np
 from outrider.geodata.engine import Engine
 from outrider.geodata.engine_types import BEND_LENGTH_S_PER_M, Dataset, Table, Waypoint
 from outrider.geodata.lines import Floats, Integers
-from outrider.routing.candidates import Leg
+from outrider.routing.candidates import Candidate, Leg
+from outrider.routing.modes import MAX_DURATION_RATIO
 
 
 @dataclass(frozen=True)
@@ -37,9 +38,10 @@ def build_via_graph(
     start: Waypoint,
     end: Waypoint,
     via_points: np.ndarray,
-    fast_leg_bend_share: float | None,
+    fastest: Candidate,
+    bendiest: Candidate,
 ) -> ViaGraph:
-    """Legs favour bends. With `fast_leg_bend_share`, an estimate, fastest legs are offered too."""
+    """`fastest` and `bendiest` are the direct routes of the DURATION and BEND datasets."""
     waypoints = [start, start]
     for (lat, lon), bearing in zip(
         via_points["position"].tolist(), via_points["bearing"].tolist(), strict=True
@@ -47,17 +49,16 @@ def build_via_graph(
         waypoints += [Waypoint((lat, lon), bearing), Waypoint((lat, lon), bearing + 180)]
     waypoints += [end, end]
 
-    def get_table(dataset: Dataset) -> Table:
-        return engine.get_table(dataset, waypoints[:-2], waypoints[2:])
-
-    bend_table = get_table(Dataset.BEND)
+    stops = waypoints[:-2], waypoints[2:]
+    bend_table = engine.get_table(Dataset.BEND, *stops)
     with np.errstate(invalid="ignore"):
-        added_s = get_table(Dataset.BEND_LENGTH).durations_s - bend_table.durations_s
+        added_s = engine.get_durations_s(Dataset.BEND_LENGTH, *stops) - bend_table.durations_s
     layers = [(Dataset.BEND, bend_table, added_s / BEND_LENGTH_S_PER_M)]
-    if fast_leg_bend_share is not None:
-        fast_table = get_table(Dataset.DURATION)
-        distances_m = np.nan_to_num(fast_table.distances_m, posinf=0)
-        layers.append((Dataset.DURATION, fast_table, distances_m * fast_leg_bend_share))
+    # Beside a motorway, bends all the way take too long, and the fastest legs make up the time.
+    if bendiest.duration_s > MAX_DURATION_RATIO * fastest.duration_s:
+        fast_table = engine.get_table(Dataset.DURATION, *stops)
+        estimates_m = _estimate_bend_lengths_m(fast_table, fastest, bendiest)
+        layers.append((Dataset.DURATION, fast_table, estimates_m))
 
     datasets: list[Dataset] = []
     columns = []
@@ -67,6 +68,18 @@ def build_via_graph(
         measures = (table.durations_s[cells], table.distances_m[cells], bend_lengths_m[cells])
         columns.append((cells[0], cells[1] + 2, *measures))
     return ViaGraph(waypoints, datasets, *map(np.concatenate, zip(*columns, strict=True)))
+
+
+def _estimate_bend_lengths_m(table: Table, fastest: Candidate, bendiest: Candidate) -> Floats:
+    """Interpolate each leg's bend share between those of the two routes, by its mean speed.
+
+    A fastest leg from a via point rides bends as far as the next interchange, which slows it.
+    """
+    routes = sorted([fastest, bendiest], key=lambda route: route.duration_s / route.distance_m)
+    paces_s_per_m = [route.duration_s / route.distance_m for route in routes]
+    shares = [route.bend_score / 100 for route in routes]
+    distances_m = np.nan_to_num(table.distances_m, posinf=0).clip(min=1)
+    return distances_m * np.interp(table.durations_s / distances_m, paces_s_per_m, shares)
 
 
 def _find_natural_legs(durations_s: Floats) -> tuple[Integers, Integers]:

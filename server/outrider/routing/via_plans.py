@@ -7,8 +7,10 @@ import numpy as np
 from outrider.geodata.lines import Booleans, Floats, Integers, find_runs
 from outrider.routing.via_graph import ViaGraph
 
-# At each vertex, the best partial plan is kept for each of this many durations.
-DURATION_BUCKET_COUNT = 8
+# At each vertex, the best partial plan is kept for each duration bucket. Fewer buckets lose the
+# plans that skip a mediocre road by motorway, to spend the time on a better one later.
+DURATION_BUCKET_COUNT = 64
+MAX_PLAN_COUNT = 8
 # A via point has to add this much bend to be worth its detour.
 VIA_POINT_PENALTY_M = 100
 
@@ -18,27 +20,27 @@ NO_ARC = -1
 @dataclass(frozen=True)
 class Plan:
     arcs: tuple[int, ...]
-    duration_s: float
     bend_score: float
 
 
 def find_plans(
     graph: ViaGraph, is_allowed: Booleans, max_duration_s: float, target_bend_share: float
 ) -> list[Plan]:
-    """Return the best plan of each duration bucket that has one.
+    """Return the best plan of each of MAX_PLAN_COUNT duration ranges that has one.
 
     A share of bends is not additive, so plans compete by the bend length that they gain over a
     road of `target_bend_share`.
     """
     gains_m = graph.bend_lengths_m - target_bend_share * graph.distances_m - VIA_POINT_PENALTY_M
+    remaining_s = _get_remaining_durations_s(graph)
+    slack_s = max(max_duration_s - remaining_s[0], 1)
+
     vertex_count = len(graph.waypoints)
     shape = (vertex_count, DURATION_BUCKET_COUNT)
     best_gains_m, durations_s = np.full(shape, -np.inf), np.full(shape, np.inf)
     last_arcs, previous_buckets = np.full(shape, NO_ARC), np.zeros(shape, dtype=int)
     best_gains_m[0, 0] = durations_s[0, 0] = 0
 
-    remaining_s = _get_remaining_durations_s(graph)
-    slack_s = max(max_duration_s - remaining_s[0], 1)
     for arcs in _group_arcs(graph.targets, is_allowed):
         target, sources = graph.targets[arcs[0]], graph.sources[arcs]
         arrivals_s = durations_s[sources] + graph.durations_s[arcs, None]
@@ -58,9 +60,12 @@ def find_plans(
         previous_buckets[cells] = columns[winners]
 
     end = vertex_count - 2
+    bucket_ranges = np.split(np.arange(DURATION_BUCKET_COUNT), MAX_PLAN_COUNT)
+    best_buckets = [int(buckets[best_gains_m[end, buckets].argmax()]) for buckets in bucket_ranges]
     return [
         _trace_plan(graph, last_arcs, previous_buckets, end, bucket)
-        for bucket in np.flatnonzero(last_arcs[end] != NO_ARC).tolist()
+        for bucket in best_buckets
+        if last_arcs[end, bucket] != NO_ARC
     ]
 
 
@@ -90,4 +95,4 @@ def _trace_plan(
         arcs.insert(0, int(last_arcs[vertex, bucket]))
         vertex, bucket = graph.sources[arcs[0]], previous_buckets[vertex, bucket]
     bend_share = graph.bend_lengths_m[arcs].sum() / graph.distances_m[arcs].sum().clip(min=1)
-    return Plan(tuple(arcs), float(graph.durations_s[arcs].sum()), float(100 * bend_share))
+    return Plan(tuple(arcs), float(100 * bend_share))

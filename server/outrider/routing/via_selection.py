@@ -24,9 +24,7 @@ def select_via_points(
         return pool
     waypoints = [Waypoint((lat, lon)) for lat, lon in pool["position"].tolist()]
     # One table instead of two: the duration from the end stands in for the duration to it.
-    before_s, after_s = region.engine.get_table(
-        Dataset.DURATION, [start, end], waypoints
-    ).durations_s
+    before_s, after_s = region.engine.get_durations_s(Dataset.DURATION, [start, end], waypoints)
     totals_s = before_s + after_s
     indices = np.flatnonzero(totals_s <= max_duration_s)
     # Of two equally bendy points, the smaller detour leaves more time for the others.

@@ -1,10 +1,10 @@
 """GET /routes and GET /lookahead-path."""
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from outrider.auth.guards import get_rider_key, rider_auth
 from outrider.config import get_settings
-from outrider.database import db
 from outrider.rate_limits import limiter
 from outrider.routing import service
 from outrider.routing.schemas import LookaheadPath, LookaheadQuery, RouteOptions, RoutesQuery
@@ -20,14 +20,14 @@ ERROR_RESPONSES: dict[int, str] = {503: "maps_unavailable: the region did not lo
 @blueprint.output(RouteOptions)
 @blueprint.doc(responses=ERROR_RESPONSES)
 @limiter.limit(lambda: get_settings().rate_limit_routes, key_func=get_rider_key)
-def list_routes(query: RoutesQuery) -> RouteOptions:
+def list_routes(query: RoutesQuery) -> Response:
     """Plan up to three routes in a mode.
 
     A 422 has the code no_road_data, no_route, same_endpoints or too_far, or names a field.
     """
-    # Authentication took a pooled connection, which incidents need more than a queued search.
-    db.session.close()
-    return service.plan_routes(query.origin, query.destination, query.mode, query.heading)
+    options = service.plan_routes(query.origin, query.destination, query.mode, query.heading)
+    # Pydantic writes the thousands of floats faster than Flask's JSON encoder.
+    return Response(options.model_dump_json(), mimetype="application/json")
 
 
 @blueprint.get("/lookahead-path")

@@ -89,6 +89,13 @@ def test_a_heading_keeps_the_route_going_forward(drawn_region):
     assert route.steps[0].bearing_after == 90
 
 
+def test_a_heading_that_snaps_the_start_to_the_destination_is_refused(drawn_region):
+    with pytest.raises(ApiError) as raised:
+        plan_route(drawn_region, (975, 10_000), (1000, 10_003), heading=0)
+
+    assert raised.value.code == "same_endpoints"
+
+
 def test_a_heading_across_the_road_is_ignored(drawn_region):
     route = plan_route(drawn_region, (1000, 40_000), (-1000, 40_000), heading=0)
 

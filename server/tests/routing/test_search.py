@@ -13,9 +13,11 @@ from outrider.schemas import RouteMode
 from tests.road_helpers import build_test_region, passes_through, plan_route
 
 # The sites lie on these lines of constant north.
-DEAD_END, SIDE_STREET, MOTORWAY, SUBURB = 20_000, 40_000, 60_000, 80_000
+DEAD_END, SIDE_STREET, MOTORWAY, SUBURB, SCENIC_ROAD = 20_000, 40_000, 60_000, 80_000, 130_000
 WINDING_SHARES_BY_SECTION = [0.2, 1, 0.2, 0.2, 1, 0.2]
+SCENIC_SHARES_BY_SECTION = [1, *[0.7] * 4, 1, *[0.7] * 5, 1]
 SECTION_M = 6000
+SCENIC_LENGTH_M = SECTION_M * len(SCENIC_SHARES_BY_SECTION)
 
 
 def add_parallel_roads(extract):
@@ -52,13 +54,12 @@ def add_winding_road_behind_a_suburb(extract):
     )
 
 
-def add_motorway_beside_winding_road(extract):
-    north = MOTORWAY
-    easts = range(0, SECTION_M * len(WINDING_SHARES_BY_SECTION) + 1, SECTION_M)
+def add_motorway_beside_winding_road(extract, north, winding_shares):
+    easts = range(0, SECTION_M * len(winding_shares) + 1, SECTION_M)
     extract.add_way([(east, north) for east in easts], "motorway", oneway="no")
     for east in easts:
         extract.add_way([(east, north), (east, north + 200)], "motorway_link")
-    for east, share in zip(easts, WINDING_SHARES_BY_SECTION, strict=False):
+    for east, share in zip(easts, winding_shares, strict=False):
         line = draw_winding_line((east, north + 200), (east + SECTION_M, north + 200), share)
         extract.add_way(line, "secondary")
 
@@ -70,7 +71,8 @@ def region(tmp_path_factory):
     add_winding_dead_end(extract)
     add_winding_side_street(extract)
     add_winding_road_behind_a_suburb(extract)
-    add_motorway_beside_winding_road(extract)
+    add_motorway_beside_winding_road(extract, MOTORWAY, WINDING_SHARES_BY_SECTION)
+    add_motorway_beside_winding_road(extract, SCENIC_ROAD, SCENIC_SHARES_BY_SECTION)
     return build_test_region(extract, tmp_path_factory)
 
 
@@ -129,6 +131,19 @@ def test_beside_a_motorway_fun_rides_the_best_sections_that_fit(region):
     assert route.duration_s <= 1.5 * options.fastest_duration_s
 
 
+def test_fun_rides_every_best_section_when_bends_all_the_way_exceed_the_limit(region):
+    ends = get_position((-10, SCENIC_ROAD)), get_position((SCENIC_LENGTH_M + 10, SCENIC_ROAD))
+    bendiest, *_ = region.engine.find_paths(Dataset.BEND, *map(Waypoint, ends))
+
+    options = plan_routes(region, *ends, RouteMode.FUN)
+
+    route = options.routes[0]
+    assert route.duration_s <= 1.5 * options.fastest_duration_s < bendiest.duration_s
+    best_indices = [index for index, share in enumerate(SCENIC_SHARES_BY_SECTION) if share == 1]
+    for index in best_indices:
+        assert not passes_through(route, ((index + 0.5) * SECTION_M, SCENIC_ROAD))
+
+
 def test_a_route_of_several_legs_has_no_step_at_its_via_points(region):
     route = plan_route(region, (-10, MOTORWAY), (36_010, MOTORWAY), RouteMode.FUN)
 
@@ -151,7 +166,7 @@ def test_the_difference_of_two_tables_is_the_bend_length(region):
     candidate = LegCache(region).find_direct_candidates(Dataset.BEND, start, end)[0]
 
     plain_s, inflated_s = (
-        region.engine.get_table(dataset, [start], [end]).durations_s.item()
+        region.engine.get_durations_s(dataset, [start], [end]).item()
         for dataset in (Dataset.BEND, Dataset.BEND_LENGTH)
     )
 
