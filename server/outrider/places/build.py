@@ -26,7 +26,6 @@ from outrider.places.settlements import Settlement, read_settlements, select_dis
 from outrider.places.towns import Town, TownIndex, get_town_index
 
 POI_KEYS = frozenset({"mountain_pass", *LANDMARK_LABELS})
-REQUIRED_KEYS = POI_KEYS | {"boundary", "highway"}
 MAIN_HIGHWAYS = {"motorway", "trunk", "primary", "secondary", "tertiary"}
 STREET_HIGHWAYS = {
     *MAIN_HIGHWAYS,

@@ -7,13 +7,14 @@ from outrider.errors import ApiError
 from outrider.geometry import LatLon
 
 _DECIMAL = r"(-?\d+(?:\.\d+)?)"
-# In order of preference: a link's pin comes before the centre of its view.
+# In order of preference: a link's pin or destination comes before the centre of its view.
 _LINK_PATTERNS = [
     re.compile(pattern)
     for pattern in (
         rf"!3d{_DECIMAL}!4d{_DECIMAL}",
         rf"mlat={_DECIMAL}&mlon={_DECIMAL}",
         rf"[?&](?:q|query|ll|daddr|destination|coordinate)={_DECIMAL}, ?{_DECIMAL}",
+        rf"/dir/.*/{_DECIMAL}, ?{_DECIMAL}/@",
         rf"(?:geo:|/@|/place/|/search/){_DECIMAL}, ?{_DECIMAL}",
         rf"#map=[\d.]+/{_DECIMAL}/{_DECIMAL}",
     )
@@ -24,6 +25,8 @@ _SYMBOLS = str.maketrans(
     | dict.fromkeys("\u00ba\u02da", "°")
     | dict.fromkeys("\u2212\u2013", "-")
     | dict.fromkeys("()[]", " ")
+    # Invisible direction marks and zero-width spaces, which come along with copied text.
+    | dict.fromkeys("\u200b\u200e\u200f\u202a\u202c\u202d\u2066\u2069\ufeff", " ")
 )
 _AXIS_NAMES = re.compile(r"\b(?:latitude|longitude|lat|long|lon|lng)\b ?[:=]?")
 _NUMBER = r"\d{1,3}(?:[.,]\d+)?"
@@ -41,6 +44,11 @@ _SUFFIXED_PATTERNS, _PREFIXED_PATTERNS = (
 )
 # Two bare whole numbers, such as "12 34" or "43,7", are not taken for coordinates.
 _COORDINATE_MARK = re.compile(r"[.°]|,\d.*,\d")
+# Inside other text, only two precise decimals count, with no hemisphere that could negate one.
+_PRECISE_DECIMAL = r"(-?\d{1,3}\.\d{3,})"
+_EMBEDDED_PATTERN = re.compile(
+    rf"(?<!\S)(?<!\b[nsew] ){_PRECISE_DECIMAL}, ?{_PRECISE_DECIMAL}(?![\d°]| ?[nsew]\b)"
+)
 
 
 def parse_coordinates(text: str) -> LatLon | None:
@@ -69,6 +77,8 @@ def _parse_pair(text: str) -> LatLon | None:
     for pattern in _PREFIXED_PATTERNS:
         if (match := pattern.fullmatch(text)) and _COORDINATE_MARK.search(text):
             return _orient_axes(match.group(1, 2, 3, 4), match.group(5, 6, 7, 8))
+    if match := _EMBEDDED_PATTERN.search(text):
+        return float(match[1]), float(match[2])
     return None
 
 

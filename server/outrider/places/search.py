@@ -22,9 +22,10 @@ MIN_TYPO_SIMILARITY = 0.8
 # Scores are in the unit of importance: 1 is a tenfold population.
 PROXIMITY_WEIGHT = 1.3
 PROXIMITY_SCALE_M = 3_000
-# Words that people add or mix up in an address.
+# Words that people add or mix up in an address, or add in English to a local name.
 OPTIONAL_WORDS = {"rue", "avenue", "boulevard", "route", "chemin", "street", "road", "via", "the"}
 OPTIONAL_WORDS |= {"des", "les", "del", "della", "der", "sur"}
+OPTIONAL_WORDS |= {"castle", "center", "centre", "city", "town"}
 
 
 class _Candidate(NamedTuple):

@@ -23,7 +23,7 @@ from outrider.tiles.projection import project_geometries
 from outrider.tiles.road_labels import RoadLabelSource
 from outrider.tiles.world import get_land_near
 
-REQUIRED_KEYS = frozenset(
+WAY_KEYS = frozenset(
     {"aeroway", "boundary", "building", "highway", "landuse", "leisure", "man_made"}
     | {"mountain_pass", "natural", "place", "railway", "waterway"}
 )
@@ -88,7 +88,7 @@ def _add_ways(
 ) -> list[shapely.LineString]:
     """Add the ways to their layers, and return the coastlines."""
     coastlines = []
-    for way in osm.read_ways(extract_path, REQUIRED_KEYS):
+    for way in osm.read_ways(extract_path, WAY_KEYS):
         tags = way.tags
         if len(way.nodes) > 3 and way.is_closed() and (layer := get_area_layer(tags)):
             lines = osm.get_lines(way)

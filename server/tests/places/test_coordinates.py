@@ -17,6 +17,9 @@ MONTE_CARLO = pytest.approx((43.7384, 7.4246), abs=2e-4)
         "43.7384,7.4246",
         " 43.7384\u00a07.4246\n",
         "(43.7384, 7.4246)",
+        "\u200e43.7384° N, 7.4246° E\u202c",
+        "43.7384, 7.4246.",
+        "Meet here: 43.7384, 7.4246 at ten",
         "43,7384 7,4246",
         "43,7384; 7,4246",
         "43,7384, 7,4246",
@@ -33,6 +36,7 @@ MONTE_CARLO = pytest.approx((43.7384, 7.4246), abs=2e-4)
         "https://maps.example.com/?q=43.7384%2C7.4246",
         "https://maps.example.com/maps/@43.7384,7.4246,15z",
         "https://maps.example.com/place/Casino/@43.7,7.4,15z/data=!3d43.7384!4d7.4246",
+        "https://maps.example.com/dir/43.1,7.1/43.7384,7.4246/@43.4,7.3,10z",
         "https://maps.example.com/?mlat=43.7384&mlon=7.4246#map=12/43.7/7.4",
         "https://maps.example.com/#map=17/43.7384/7.4246",
     ],
@@ -50,6 +54,11 @@ def test_south_and_west_are_negative(text):
 
 @pytest.mark.parametrize("text", ["", "Nice", "43.7", "43,7", "12 34", "N 7 E 25", "43.7N 7.4N"])
 def test_other_text_is_not_coordinates(text):
+    assert parse_coordinates(text) is None
+
+
+@pytest.mark.parametrize("text", ["at 16.2411, 61.5331 W", "at S 21.1151, 55.5364", "km 1.5, 2.5"])
+def test_ambiguous_numbers_in_a_sentence_are_not_coordinates(text):
     assert parse_coordinates(text) is None
 
 

@@ -29,6 +29,7 @@ pytestmark = pytest.mark.usefixtures("app", "region_directory")
         ("boulevard grimaldi monaco", "Rue Grimaldi"),
         ("D2564", "D 2564"),
         ("casino monaco", "Casino de Monte Carlo"),
+        ("la turbie town centre", "La Turbie"),
         ("marsielle", "Marseille"),
         ("roqebrune", "Roquebrune-Cap-Martin"),
     ],
