@@ -4,6 +4,7 @@ import logging
 import smtplib
 import ssl
 from collections.abc import Sequence
+from email.header import Header
 
 from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
@@ -40,7 +41,9 @@ def init_mail(app: Flask, settings: Settings) -> None:
 
 def send_mail(recipients: Sequence[str], subject: str, text: str) -> None:
     """Send one message. Raises ApiError 503 when SMTP is down, slow or refuses it."""
-    message = Message(subject=" ".join(subject.split()), recipients=list(recipients), body=text)
+    # Folded here, because early releases of Python 3.12 drop spaces when they refold a header.
+    header = Header(" ".join(subject.split()), "utf-8", header_name="Subject")
+    message = Message(header.encode(linesep="\r\n"), recipients=list(recipients), body=text)
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
             connection.send(message)
