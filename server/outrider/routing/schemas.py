@@ -1,5 +1,6 @@
 """Queries and responses of the routing endpoints."""
 
+from dataclasses import dataclass
 from typing import Annotated, Literal
 
 from pydantic import BeforeValidator, Field, WithJsonSchema
@@ -43,7 +44,9 @@ class LookaheadQuery(RequestModel):
     heading: Heading
 
 
-class Step(ResponseModel):
+# A response holds hundreds of steps and bends, and a dataclass is quicker to create than a model.
+@dataclass(slots=True)
+class Step:
     """A manoeuvre. `type` and `modifier` are OSRM's strings."""
 
     type: str
@@ -57,18 +60,19 @@ class Step(ResponseModel):
     bearing_after: int
     lat: float
     lon: float
-    offset_m: float = Field(description="Distance along the polyline to the manoeuvre")
-    duration_s: float = Field(description="Duration from this manoeuvre to the next")
+    offset_m: Annotated[float, Field(description="Distance along the polyline to the manoeuvre")]
+    duration_s: Annotated[float, Field(description="Duration from this manoeuvre to the next")]
 
 
-class Bend(ResponseModel):
+@dataclass(slots=True)
+class Bend:
     """A stretch of the polyline with a radius below 150 m. `lat` and `lon` are its apex."""
 
     start_m: float
     end_m: float
     lat: float
     lon: float
-    radius_m: float = Field(description="The smallest radius in the bend")
+    radius_m: Annotated[float, Field(description="The smallest radius in the bend")]
     direction: Literal["left", "right"]
     angle_deg: float
 
