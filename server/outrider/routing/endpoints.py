@@ -9,6 +9,7 @@ MAX_ENDPOINT_DISTANCE_M = 500_000
 MIN_ENDPOINT_DISTANCE_M = 10
 # A heading counts only if a road this near runs that way.
 HEADING_RADIUS_M = 40
+DESCRIPTIONS_BY_FIELD = {"from": "your start point", "to": "this destination"}
 
 
 def create_no_route_error() -> ApiError:
@@ -30,14 +31,14 @@ def resolve_endpoints(
     region: Region, origin: LatLon, destination: LatLon, heading: float | None
 ) -> tuple[Waypoint, Waypoint]:
     check_within_reach(origin, destination)
-    start_position = _snap_position(region, origin, "your start point")
-    end_position = _snap_position(region, destination, "this destination")
+    start_position = _snap_position(region, origin, "from")
+    end_position = _snap_position(region, destination, "to")
     check_endpoints_differ(get_distance_m(start_position, end_position))
     return _orient_start(region, origin, heading), Waypoint(destination, None, MAX_ROAD_DISTANCE_M)
 
 
 def resolve_start(region: Region, origin: LatLon, heading: float | None) -> Waypoint:
-    _snap_position(region, origin, "your start point")
+    _snap_position(region, origin, "from")
     return _orient_start(region, origin, heading)
 
 
@@ -47,8 +48,9 @@ def _orient_start(region: Region, origin: LatLon, heading: float | None) -> Wayp
     return Waypoint(origin, None, MAX_ROAD_DISTANCE_M)
 
 
-def _snap_position(region: Region, position: LatLon, description: str) -> LatLon:
+def _snap_position(region: Region, position: LatLon, field: str) -> LatLon:
     snapped = region.engine.snap(Waypoint(position, radius_m=MAX_ROAD_DISTANCE_M))
     if snapped is None:
-        raise ApiError(422, "no_road_data", f"There is no road data near {description}.")
+        message = f"There is no road data near {DESCRIPTIONS_BY_FIELD[field]}."
+        raise ApiError(422, "no_road_data", message, {field: message})
     return snapped

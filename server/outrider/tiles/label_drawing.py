@@ -12,6 +12,7 @@ from outrider.tiles.labels import (
     TEXT_STYLES,
     Label,
     get_advances_em,
+    get_offset_below_pt,
     get_size_pt,
     load_font,
 )
@@ -39,6 +40,7 @@ def draw_labels(image: Image.Image, labels: list[Label], tile: Tile, style: MapS
     for label in labels:
         size_px = get_size_pt(label.kind, tile.zoom) * PIXELS_PER_POINT
         path = label.path / get_units_per_point(tile.zoom) * PIXELS_PER_POINT - origin_px
+        path[:, 1] += get_offset_below_pt(label.kind, tile.zoom) * PIXELS_PER_POINT
         reach_px = len(label.text) * size_px if len(path) == 1 else 0
         if _touches_mask(path, size_px + reach_px):
             _draw_text(masks[TEXT_STYLES[label.kind].color], label, path, size_px)

@@ -7,7 +7,13 @@ import shapely
 from numpy.typing import NDArray
 
 from outrider.places.shapes import Geometries, create_points
-from outrider.tiles.labels import Label, LabelKind, estimate_width_em, get_size_pt
+from outrider.tiles.labels import (
+    Label,
+    LabelKind,
+    estimate_width_em,
+    get_offset_below_pt,
+    get_size_pt,
+)
 from outrider.tiles.projection import MAX_ZOOM, get_units_per_point
 
 # Distances between the centre lines of two labels. Overviews, which have no roads, are denser.
@@ -57,7 +63,11 @@ class _HorizontalLabels:
         sizes_pt = np.array([get_size_pt(kind, zoom) for kind in LabelKind])[self._kind_indices]
         widths = self._widths_em * sizes_pt * get_units_per_point(zoom)
         half_widths = np.outer(widths / 2, [1, 0])
-        ends = np.stack([self._centres - half_widths, self._centres + half_widths], axis=1)
+        offsets = np.array([get_offset_below_pt(kind, zoom) for kind in LabelKind])
+        centres = self._centres + np.outer(
+            offsets[self._kind_indices], [0, get_units_per_point(zoom)]
+        )
+        ends = np.stack([centres - half_widths, centres + half_widths], axis=1)
         return np.asarray(shapely.linestrings(ends))
 
 

@@ -20,6 +20,10 @@ MAX_TEXT_LENGTH = 40
 # No part of a label is farther than this from its centre.
 MAX_LABEL_RADIUS_PT = 256
 MEASURING_SIZE_PX = 200
+# A town's name stands below its point, clear of a route's marker there. On an overview, that
+# offset would misplace the town by tens of kilometres.
+TOWN_OFFSET_PT = 22
+TOWN_OFFSET_MIN_ZOOM = 9
 
 
 class LabelKind(enum.StrEnum):
@@ -85,6 +89,11 @@ def estimate_width_em(kind: LabelKind, text: str) -> float:
 def get_size_pt(kind: LabelKind, zoom: int) -> float:
     sizes = TEXT_STYLES[kind].sizes_pt
     return float(np.interp(zoom, list(sizes), list(sizes.values())))
+
+
+def get_offset_below_pt(kind: LabelKind, zoom: int) -> float:
+    is_town = kind in (LabelKind.CITY, LabelKind.TOWN)
+    return TOWN_OFFSET_PT if is_town and zoom >= TOWN_OFFSET_MIN_ZOOM else 0
 
 
 def write_labels(connection: sqlite3.Connection, labels: Iterable[Label]) -> None:

@@ -17,7 +17,7 @@ from outrider.tiles.renderer import render_tile
 from outrider.tiles.style import MapStyle
 
 # Part of every cache key. Increase it with any change to how tiles look.
-RENDERER_VERSION = 1
+RENDERER_VERSION = 2
 
 
 class EncodedTile(NamedTuple):

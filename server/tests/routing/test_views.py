@@ -76,6 +76,13 @@ def test_limits_the_rate_of_route_requests(rider_client, region_directory, setti
     assert [get_routes(rider_client).status_code for _ in range(2)] == [200, 429]
 
 
+@pytest.mark.parametrize("field", ["from", "to"])
+def test_names_the_end_that_has_no_road_data(rider_client, region_directory, field):
+    body = get_routes(rider_client, **{field: NICE}).json
+
+    assert body["fields"] == {field: body["message"]}
+
+
 def test_holds_no_database_connection_during_a_search(rider_client, region_directory, monkeypatch):
     transaction_states = []
 
