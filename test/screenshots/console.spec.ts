@@ -94,6 +94,7 @@ test("console with five incidents", async ({ desk }) => {
   await desk.getByRole("button", { name: "Dispatch rescue" }).click();
   await captureSizes(desk, "dispatch");
   await desk.getByRole("button", { name: "Confirm dispatch" }).click();
+  await desk.getByTestId("incident-status").getByText("Rescue sent").waitFor();
   await first.cancel();
   await desk.getByRole("button", { name: "Acknowledge" }).waitFor();
   await capture(desk, "console-update-after-dispatch");
