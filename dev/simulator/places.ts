@@ -5,9 +5,9 @@ import type { LatLon } from "@/lib/geo/types";
 export const PLACES = {
   eze: START_POSITION,
   roquebrune: { lat: 43.76248, lon: 7.45766 },
-  /** 450 m before, and 150 m after, an isolated left bend with a radius of 60 m. */
+  /** 450 m before, and 60 m after, an isolated left bend with a radius of 60 m. */
   bendApproach: { lat: 43.74741, lon: 7.38916 },
-  bendExit: { lat: 43.74443, lon: 7.39416 },
+  bendExit: { lat: 43.74445, lon: 7.39365 },
   /** Covered, but outside the bundled road data. */
   heidelberg: { lat: 49.40768, lon: 8.69079 },
   /** Not covered. */
