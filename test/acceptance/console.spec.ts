@@ -19,6 +19,15 @@ const test = baseTest.extend<{ incident: Awaited<ReturnType<typeof createOpenInc
 });
 
 async function listSeriousViolations(page: Page) {
+  // Text that is still fading in has less than its final contrast.
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ effect, playState }) =>
+          playState !== "running" || effect?.getTiming().iterations === Infinity,
+      ),
+  );
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

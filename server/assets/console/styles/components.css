@@ -224,6 +224,11 @@
   filter: brightness(1.1);
 }
 
+/* A lighter fill would take the white label's contrast below 4.5. */
+:is(.button-primary, .button-danger):hover:not(:disabled) {
+  filter: brightness(0.94);
+}
+
 :is(.button, .chip, .text-button, .icon-button):active:not(:disabled) {
   filter: brightness(0.85);
 }
