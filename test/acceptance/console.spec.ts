@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+import { listViolations } from "@/test/stack/accessibility";
 import { expect, test as baseTest } from "@/test/stack/fixtures";
 import { createOpenIncident, logUnansweredCalls } from "@/test/stack/incidents";
 import { callApi, createRider } from "@/test/stack/phone";
@@ -19,19 +19,8 @@ const test = baseTest.extend<{ incident: Awaited<ReturnType<typeof createOpenInc
 });
 
 async function listSeriousViolations(page: Page) {
-  // Text that is still fading in has less than its final contrast.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        ({ effect, playState }) =>
-          playState !== "running" || effect?.getTiming().iterations === Infinity,
-      ),
-  );
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }));
+  const violations = await listViolations(page);
+  return violations.filter(({ impact }) => impact === "serious" || impact === "critical");
 }
 
 /** Tests run in parallel on one queue, and the others' incidents would also sound the alarm. */
